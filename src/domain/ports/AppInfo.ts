@@ -1,0 +1,3 @@
+export type AppInfo = {
+  version: string
+}

@@ -1,0 +1,5 @@
+export type AppLifecycle = {
+  isInForeground: () => boolean
+  /** Calls `listener` when the app enters or leaves the foreground. Returns the unsubscribe function. */
+  subscribe: (listener: (isInForeground: boolean) => void) => () => void
+}
