@@ -1,1 +1,4 @@
-export {}
+export * from './inspectionReport'
+export * from './renderReport'
+export * from './sortViolations'
+export * from './summarizeViolations'
