@@ -1,1 +1,11 @@
-export {}
+export * from './computeFormulaResults'
+export { evaluateFormula, type FormulaContext } from './evaluateFormula'
+export { isCitedViolation, type FormulaResult, type FormulaViolation } from './evaluateNode'
+export * from './fieldValues'
+export * from './findCompletionProblems'
+export * from './findFormulaError'
+export * from './formatFields'
+export * from './getReportFields'
+export * from './inspectionFields'
+export * from './isReportEdit'
+export { MAX_FORMULA_LENGTH } from './parseFormula'
