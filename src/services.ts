@@ -13,6 +13,7 @@ import type { Haptics } from '@/domain/ports/Haptics'
 import type { ImageCompressor } from '@/domain/ports/ImageCompressor'
 import type { KeyValueStore } from '@/domain/ports/KeyValueStore'
 import type { LocationProvider } from '@/domain/ports/LocationProvider'
+import type { MapViewProps } from '@/domain/ports/MapView'
 import type { Network } from '@/domain/ports/Network'
 import type { PhotoPicker } from '@/domain/ports/PhotoPicker'
 import type { Printer } from '@/domain/ports/Printer'
@@ -43,6 +44,7 @@ export type Services = {
   sqlite: SqliteDriver
 
   DatePicker: ComponentType<DatePickerProps>
+  MapView: ComponentType<MapViewProps>
   /** The pull gesture, for the `refreshControl` prop of a list. */
   RefreshControl: ComponentType<RefreshControlProps>
 }
