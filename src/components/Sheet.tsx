@@ -1,0 +1,135 @@
+import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps, BottomSheetView } from '@gorhom/bottom-sheet'
+import { RADII, SPACING } from '@placard/core'
+import X from 'lucide-react-native/icons/x'
+import { type ReactElement, type ReactNode, useCallback, useRef, useState } from 'react'
+import { Modal, ScrollView, useWindowDimensions, View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { CONTENT_COLUMN, SCRIM_COLOR } from '@/constants/theme'
+import { createStyles } from '@/hooks/useTheme'
+
+import { IconButton } from './IconButton'
+import { Row } from './Row'
+import { Text } from './Text'
+
+/** The drag handle, and the strip of the screen that stays visible above the sheet. */
+const TOP_CLEARANCE = 48
+
+type SheetProps = {
+  title: string
+  subtitle?: string
+  onClose: () => void
+  /** While true, only the Close button and Android's back close the sheet, so that a stray touch loses no input. */
+  hasUnsavedInput?: boolean
+  /** Stays below the scrolling content. */
+  footer?: ReactNode
+  children: ReactNode
+}
+
+/** A modal bottom sheet, open while it is mounted. It is as high as its content, and stays above the keyboard. */
+export function Sheet({ title, subtitle, onClose, hasUnsavedInput, footer, children }: SheetProps): ReactElement {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const sheetRef = useRef<BottomSheet>(null)
+  const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height)
+  const closeSheet = () => sheetRef.current?.close()
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel=""
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={1}
+        pressBehavior={hasUnsavedInput ? 'none' : 'close'}
+        style={[props.style, { backgroundColor: SCRIM_COLOR }]}
+      />
+    ),
+    [hasUnsavedInput]
+  )
+
+  return (
+    <Modal aria-label={title} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={closeSheet}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
+        <GestureHandlerRootView
+          style={styles.fill}
+          onLayout={event => setContainerHeight(event.nativeEvent.layout.height)}
+        >
+          <BottomSheet
+            ref={sheetRef}
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            backdropComponent={renderBackdrop}
+            backgroundComponent={null}
+            handleComponent={SheetHandle}
+            enableContentPanningGesture={false}
+            enableOverDrag={false}
+            enablePanDownToClose={!hasUnsavedInput}
+            onClose={onClose}
+          >
+            <BottomSheetView>
+              <View
+                onAccessibilityEscape={closeSheet}
+                style={[
+                  styles.body,
+                  { maxHeight: containerHeight - insets.top - TOP_CLEARANCE, paddingBottom: insets.bottom }
+                ]}
+              >
+                <Row style={styles.header}>
+                  <View style={styles.fill}>
+                    <Text role="heading" variant="heading">
+                      {title}
+                    </Text>
+                    {subtitle ? (
+                      <Text variant="secondary" color="textSecondary" numberOfLines={3}>
+                        {subtitle}
+                      </Text>
+                    ) : null}
+                  </View>
+                  <IconButton icon={X} label="Close" onPress={closeSheet} />
+                </Row>
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                  {children}
+                </ScrollView>
+                {footer ? <View style={styles.content}>{footer}</View> : null}
+              </View>
+            </BottomSheetView>
+          </BottomSheet>
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
+    </Modal>
+  )
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles()
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleBar} />
+    </View>
+  )
+}
+
+const useStyles = createStyles(colors => ({
+  fill: { flex: 1 },
+  handle: {
+    ...CONTENT_COLUMN,
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    marginBottom: -1,
+    paddingBottom: SPACING.md,
+    paddingTop: SPACING.sm
+  },
+  handleBar: { backgroundColor: colors.border, borderRadius: 2, height: 4, width: 36 },
+  body: { ...CONTENT_COLUMN, backgroundColor: colors.surface },
+  header: { paddingBottom: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
+  content: { gap: SPACING.md, paddingBottom: SPACING.md, paddingHorizontal: SPACING.lg }
+}))

@@ -1,0 +1,80 @@
+import { SPACING } from '@placard/core'
+import type { ReactElement } from 'react'
+import { ScrollView, View } from 'react-native'
+
+import { CONTENT_COLUMN } from '@/constants/theme'
+import { createStyles } from '@/hooks/useTheme'
+
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+
+type TabStripProps<Value> = {
+  tabs: readonly { value: Value; label: string; count?: number }[]
+  value: Value
+  onChange: (value: Value) => void
+}
+
+/** Underlined tabs below a screen header. They scroll when they do not fit. */
+export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStripProps<Value>): ReactElement {
+  const styles = useStyles()
+  return (
+    <View style={styles.strip}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={CONTENT_COLUMN}
+        contentContainerStyle={styles.scrollContent}
+      >
+        <View role="tablist" style={styles.tabs}>
+          {tabs.map(tab => {
+            const isSelected = tab.value === value
+            const color = isSelected ? 'accent' : 'textSecondary'
+            return (
+              <Touchable
+                key={tab.value}
+                role="tab"
+                aria-selected={isSelected}
+                onPress={() => onChange(tab.value)}
+                style={[styles.tab, isSelected && styles.selected]}
+              >
+                <Text variant="secondary" weight={600} color={color}>
+                  {tab.label}
+                </Text>
+                {tab.count ? (
+                  <View style={styles.count}>
+                    <Text variant="badge" color={color} isTabular isCentered>
+                      {tab.count}
+                    </Text>
+                  </View>
+                ) : null}
+              </Touchable>
+            )
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  )
+}
+
+const useStyles = createStyles(colors => ({
+  strip: { backgroundColor: colors.surface, borderBottomColor: colors.border, borderBottomWidth: 1 },
+  scrollContent: { flexGrow: 1 },
+  tabs: { flexDirection: 'row', flexGrow: 1, gap: 10, justifyContent: 'space-between', paddingHorizontal: SPACING.lg },
+  tab: {
+    alignItems: 'center',
+    borderBottomColor: 'transparent',
+    borderBottomWidth: 3,
+    flexDirection: 'row',
+    gap: SPACING.xs,
+    justifyContent: 'center',
+    paddingTop: 3
+  },
+  selected: { borderBottomColor: colors.accent },
+  count: {
+    backgroundColor: colors.surfaceMuted,
+    borderRadius: SPACING.lg,
+    minWidth: 20,
+    paddingHorizontal: 5,
+    paddingVertical: 2
+  }
+}))
