@@ -1,6 +1,8 @@
 export type Network = {
   /** Resolves to true when the device has a connection. The API may still be unreachable. */
   isOnline: () => Promise<boolean>
+  /** Resolves to true on a cellular or otherwise metered connection. */
+  isCellular: () => Promise<boolean>
   /** Calls `listener` when the state changes, possibly with an unchanged value. Returns the unsubscribe function. */
   subscribe: (listener: (isOnline: boolean) => void) => () => void
 }
