@@ -33,6 +33,7 @@ type Options = {
 /** The fakes that Node and the browser preview share. They read their conditions from `device` and record to it. */
 export function createFakeDevicePorts(device: FakeDevice, { secureStorage, chooseImages }: Options): FakeDevicePorts {
   const { getState, setState } = device
+  const shareFile = async (uri: string) => setState({ sharedUris: [...getState().sharedUris, uri] })
 
   return {
     appInfo: { version: '1.0.0' },
@@ -66,7 +67,11 @@ export function createFakeDevicePorts(device: FakeDevice, { secureStorage, choos
       }
     },
     secureStore: createFakeSecureStore(device, secureStorage),
-    sharing: { sharePdf: async uri => setState({ sharedUris: [...getState().sharedUris, uri] }) }
+    sharing: {
+      sharePdf: shareFile,
+      shareImage: shareFile,
+      shareText: async text => setState({ sharedTexts: [...getState().sharedTexts, text] })
+    }
   }
 }
 

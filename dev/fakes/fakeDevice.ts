@@ -36,6 +36,7 @@ type FakeDeviceSession = {
   printedHtml: string[]
   createdPdfs: { uri: string; html: string }[]
   sharedUris: string[]
+  sharedTexts: string[]
 }
 
 export type FakeDeviceState = FakeDeviceSettings & FakeDeviceSession
@@ -69,6 +70,7 @@ export function createFakeDevice(initialState: Partial<FakeDeviceState> = {}): F
     printedHtml: [],
     createdPdfs: [],
     sharedUris: [],
+    sharedTexts: [],
     ...initialState
   }))
 }

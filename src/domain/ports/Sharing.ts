@@ -1,4 +1,7 @@
+/** Each method opens the system share sheet, and resolves also when the user cancels. */
 export type Sharing = {
-  /** Opens the system share sheet for the PDF at `uri`. Resolves also when the user cancels. */
   sharePdf: (uri: string, dialogTitle: string) => Promise<void>
+  /** `uri` is a JPEG file. */
+  shareImage: (uri: string, dialogTitle: string) => Promise<void>
+  shareText: (text: string, dialogTitle: string) => Promise<void>
 }

@@ -1,0 +1,4 @@
+/** Expo modules identify their errors by a `code` property. */
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof Error && 'code' in error && error.code === code
+}
