@@ -101,6 +101,7 @@ CREATE TABLE "field_definitions" (
 	"is_cers" boolean DEFAULT false NOT NULL,
 	"is_on_report" boolean DEFAULT false NOT NULL,
 	"inspection_type_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"has_changed_form" boolean DEFAULT false NOT NULL,
 	"sort_index" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
@@ -234,6 +235,7 @@ CREATE TABLE "edit_records" (
 	"user_id" uuid NOT NULL,
 	"inspection_id" uuid NOT NULL,
 	"kind" text NOT NULL,
+	"record_key" text,
 	"payload" jsonb NOT NULL,
 	"outcome" "edit_outcome" NOT NULL,
 	"error_code" text,
@@ -275,6 +277,7 @@ CREATE TABLE "notifications" (
 	"channel" "notification_channel" NOT NULL,
 	"attempt_count" integer DEFAULT 0 NOT NULL,
 	"last_error" text,
+	"last_attempt_at" timestamp (3) with time zone,
 	"sent_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
@@ -437,11 +440,13 @@ CREATE INDEX "inspections_site_id_inspected_on_index" ON "inspections" USING btr
 CREATE INDEX "inspections_schedule_id_index" ON "inspections" USING btree ("schedule_id") WHERE "inspections"."schedule_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "inspections_agency_id_import_key_index" ON "inspections" USING btree ("agency_id","import_key") WHERE "inspections"."import_key" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_inspection_id_index" ON "notifications" USING btree ("inspection_id") WHERE "notifications"."proof_id" is null;--> statement-breakpoint
+CREATE INDEX "notifications_inspection_index" ON "notifications" USING btree ("inspection_id");--> statement-breakpoint
 CREATE INDEX "notifications_agency_id_created_at_index" ON "notifications" USING btree ("agency_id","created_at");--> statement-breakpoint
 CREATE INDEX "notifications_unsent_index" ON "notifications" USING btree ("agency_id") WHERE "notifications"."sent_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "owner_links_inspection_id_index" ON "owner_links" USING btree ("inspection_id") WHERE "owner_links"."revoked_at" is null;--> statement-breakpoint
 CREATE INDEX "proofs_violation_id_index" ON "proofs" USING btree ("violation_id");--> statement-breakpoint
 CREATE INDEX "proofs_agency_id_status_index" ON "proofs" USING btree ("agency_id","status");--> statement-breakpoint
+CREATE UNIQUE INDEX "proofs_pending_index" ON "proofs" USING btree ("violation_id") WHERE "proofs"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "schedule_runs_agency_id_ran_at_index" ON "schedule_runs" USING btree ("agency_id","ran_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "schedules_site_id_type_id_index" ON "schedules" USING btree ("site_id","type_id");--> statement-breakpoint
 CREATE INDEX "schedules_agency_id_next_due_date_index" ON "schedules" USING btree ("agency_id","next_due_date");--> statement-breakpoint
@@ -451,4 +456,5 @@ CREATE INDEX "sites_agency_id_name_index" ON "sites" USING btree ("agency_id","n
 CREATE INDEX "sites_parcel_id_index" ON "sites" USING btree ("parcel_id");--> statement-breakpoint
 CREATE INDEX "sites_owner_contact_id_index" ON "sites" USING btree ("owner_contact_id");--> statement-breakpoint
 CREATE INDEX "sites_name_index" ON "sites" USING gin ("name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "sites_business_name_index" ON "sites" USING gin ("business_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "sites_address_index" ON "sites" USING gin ("address" gin_trgm_ops);

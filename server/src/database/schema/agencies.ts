@@ -27,9 +27,13 @@ export const agencies = pgTable('agencies', {
   createdAt: creationTimeColumn()
 })
 
-export const users = pgTable('users', {
+export const users = pgTable(
+  'users',
+  {
     id: idColumn(),
-    agencyId: uuid().notNull().references(() => agencies.id),
+    agencyId: uuid()
+      .notNull()
+      .references(() => agencies.id),
     email: text().notNull(),
     displayName: text().notNull(),
     role: roleEnum().notNull(),

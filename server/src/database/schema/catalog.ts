@@ -1,4 +1,10 @@
-import { FIELD_ENTITIES, FIELD_TYPES, SEVERITIES, type CersProgramElement, type InspectionTypeIcon } from '@placard/core'
+import {
+  FIELD_ENTITIES,
+  FIELD_TYPES,
+  SEVERITIES,
+  type CersProgramElement,
+  type InspectionTypeIcon
+} from '@placard/core'
 import { sql } from 'drizzle-orm'
 import { boolean, integer, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 import { agencies } from './agencies'
@@ -10,14 +16,22 @@ export const fieldTypeEnum = pgEnum('field_type', FIELD_TYPES)
 
 const catalogColumns = () => ({
   id: idColumn(),
-  agencyId: uuid().notNull().references(() => agencies.id),
+  agencyId: uuid()
+    .notNull()
+    .references(() => agencies.id),
   active: boolean().notNull().default(true)
 })
 
 /** Empty when the record applies to every inspection type. */
-const inspectionTypeIdsColumn = () => uuid().array().notNull().default(sql`'{}'`)
+const inspectionTypeIdsColumn = () =>
+  uuid()
+    .array()
+    .notNull()
+    .default(sql`'{}'`)
 
-export const inspectionTypes = pgTable('inspection_types', {
+export const inspectionTypes = pgTable(
+  'inspection_types',
+  {
     ...catalogColumns(),
     name: text().notNull(),
     icon: text().$type<InspectionTypeIcon>().notNull().default('general'),
@@ -26,7 +40,9 @@ export const inspectionTypes = pgTable('inspection_types', {
   table => [uniqueIndex('inspection_types_name_index').on(table.agencyId, sql`lower(${table.name})`)]
 )
 
-export const libraryItems = pgTable('library_items', {
+export const libraryItems = pgTable(
+  'library_items',
+  {
     ...catalogColumns(),
     code: text().notNull(),
     title: text().notNull(),
@@ -41,7 +57,9 @@ export const libraryItems = pgTable('library_items', {
   table => [uniqueIndex().on(table.agencyId, table.code)]
 )
 
-export const fieldDefinitions = pgTable('field_definitions', {
+export const fieldDefinitions = pgTable(
+  'field_definitions',
+  {
     ...catalogColumns(),
     entity: fieldEntityEnum().notNull(),
     key: text().notNull(),
@@ -53,6 +71,8 @@ export const fieldDefinitions = pgTable('field_definitions', {
     isCers: boolean().notNull().default(false),
     isOnReport: boolean().notNull().default(false),
     inspectionTypeIds: inspectionTypeIdsColumn(),
+    /** Set by a trigger once `type` or `choices` has changed. A phone may then hold values of the earlier form. */
+    hasChangedForm: boolean().notNull().default(false),
     sortIndex: integer().notNull().default(0)
   },
   // Formulas name fields of every entity by key, in any letter case.

@@ -14,4 +14,7 @@ export const instantColumn = () => timestamp({ withTimezone: true, precision: 3 
 export const creationTimeColumn = () => instantColumn().notNull().defaultNow()
 
 /** The transaction that last changed what phones download for this row. Triggers keep it current. */
-export const changeXidColumn = () => xid8().notNull().default(sql`pg_current_xact_id()`)
+export const changeXidColumn = () =>
+  xid8()
+    .notNull()
+    .default(sql`pg_current_xact_id()`)

@@ -1,6 +1,18 @@
 import { CORRECTION_SOURCES, SIGNATURE_OUTCOMES, VIOLATION_STATUSES, type FieldValue } from '@placard/core'
 import { sql } from 'drizzle-orm'
-import { boolean, customType, date, doublePrecision, index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
+import {
+  boolean,
+  customType,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid
+} from 'drizzle-orm/pg-core'
 import { users } from './agencies'
 import { fieldDefinitions, libraryItems, severityEnum } from './catalog'
 import { creationTimeColumn, idColumn, instantColumn } from './columns'
@@ -12,16 +24,26 @@ export const correctionSourceEnum = pgEnum('correction_source', CORRECTION_SOURC
 export const signatureOutcomeEnum = pgEnum('signature_outcome', SIGNATURE_OUTCOMES)
 
 // Drizzle's jsonb column parses a stored string a second time, which would turn the text "12" into a number.
-const jsonScalar = customType<{ data: FieldValue; driverData: string }>({ dataType: () => 'jsonb', toDriver: value => JSON.stringify(value) })
+const jsonScalar = customType<{ data: FieldValue; driverData: string }>({
+  dataType: () => 'jsonb',
+  toDriver: value => JSON.stringify(value)
+})
 
 /** The user who last wrote the row. */
-const authorIdColumn = () => uuid().notNull().references(() => users.id)
+const authorIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id)
 
-export const violations = pgTable('violations', {
+export const violations = pgTable(
+  'violations',
+  {
     /** See `getViolationId`. */
     id: text().primaryKey(),
     inspectionId: inspectionIdColumn(),
-    libraryItemId: uuid().notNull().references(() => libraryItems.id),
+    libraryItemId: uuid()
+      .notNull()
+      .references(() => libraryItems.id),
     // These six are copied from the library item, so that a later library edit never changes a past report.
     code: text().notNull(),
     title: text().notNull(),
@@ -34,7 +56,10 @@ export const violations = pgTable('violations', {
     comment: text().notNull().default(''),
     correctiveAction: text().notNull().default(''),
     correctBy: date(),
-    photoIds: uuid().array().notNull().default(sql`'{}'`),
+    photoIds: uuid()
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
     /** Set at submission. */
     isRepeat: boolean().notNull().default(false),
     /** The return-to-compliance date of a violation that was left Out. Not part of this inspection's report. */
@@ -45,11 +70,15 @@ export const violations = pgTable('violations', {
   },
   table => [
     index().on(table.inspectionId),
-    index('violations_open_index').on(table.correctBy).where(sql`${table.status} = 'out' and ${table.correctedOn} is null`)
+    index('violations_open_index')
+      .on(table.correctBy)
+      .where(sql`${table.status} = 'out' and ${table.correctedOn} is null`)
   ]
 )
 
-export const notes = pgTable('notes', {
+export const notes = pgTable(
+  'notes',
+  {
     id: idColumn(),
     inspectionId: inspectionIdColumn(),
     authorId: authorIdColumn(),
@@ -59,7 +88,9 @@ export const notes = pgTable('notes', {
   table => [index().on(table.inspectionId)]
 )
 
-export const photos = pgTable('photos', {
+export const photos = pgTable(
+  'photos',
+  {
     id: idColumn(),
     inspectionId: inspectionIdColumn(),
     authorId: authorIdColumn(),
@@ -73,8 +104,12 @@ export const photos = pgTable('photos', {
   table => [index().on(table.inspectionId)]
 )
 
-export const fieldValues = pgTable('field_values', {
-    defId: uuid().notNull().references(() => fieldDefinitions.id),
+export const fieldValues = pgTable(
+  'field_values',
+  {
+    defId: uuid()
+      .notNull()
+      .references(() => fieldDefinitions.id),
     /** The id of a site, an inspection or a violation. */
     recordId: text().notNull(),
     /** Set for a site's value. */
@@ -84,13 +119,21 @@ export const fieldValues = pgTable('field_values', {
     value: jsonScalar(),
     authorId: uuid().references(() => users.id)
   },
-  table => [primaryKey({ columns: [table.defId, table.recordId] }), index().on(table.siteId), index().on(table.inspectionId)]
+  table => [
+    primaryKey({ columns: [table.defId, table.recordId] }),
+    index().on(table.siteId),
+    index().on(table.inspectionId)
+  ]
 )
 
 /** An inspector's finding, on the current inspection, that an earlier inspection's violation is corrected. */
-export const corrections = pgTable('corrections', {
+export const corrections = pgTable(
+  'corrections',
+  {
     inspectionId: inspectionIdColumn(),
-    violationId: text().notNull().references(() => violations.id),
+    violationId: text()
+      .notNull()
+      .references(() => violations.id),
     correctedOn: date().notNull(),
     authorId: authorIdColumn()
   },

@@ -1,6 +1,19 @@
 import { ASSIGNMENT_SOURCES, INSPECTION_PURPOSES, INSPECTION_STATUSES, type ReportField } from '@placard/core'
 import { sql } from 'drizzle-orm'
-import { bigint, date, doublePrecision, index, integer, jsonb, pgEnum, pgTable, text, uniqueIndex, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core'
+import {
+  bigint,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+  type AnyPgColumn
+} from 'drizzle-orm/pg-core'
 import { agencies, users } from './agencies'
 import { inspectionTypes } from './catalog'
 import { changeXidColumn, creationTimeColumn, idColumn, instantColumn } from './columns'
@@ -12,14 +25,24 @@ export const inspectionPurposeEnum = pgEnum('inspection_purpose', INSPECTION_PUR
 export const assignmentSourceEnum = pgEnum('assignment_source', ASSIGNMENT_SOURCES)
 export const editOutcomeEnum = pgEnum('edit_outcome', ['applied', 'refused'])
 
-export const inspections = pgTable('inspections', {
+export const inspections = pgTable(
+  'inspections',
+  {
     id: idColumn(),
-    agencyId: uuid().notNull().references(() => agencies.id),
-    siteId: uuid().notNull().references(() => sites.id),
-    typeId: uuid().notNull().references(() => inspectionTypes.id),
+    agencyId: uuid()
+      .notNull()
+      .references(() => agencies.id),
+    siteId: uuid()
+      .notNull()
+      .references(() => sites.id),
+    typeId: uuid()
+      .notNull()
+      .references(() => inspectionTypes.id),
     purpose: inspectionPurposeEnum().notNull().default('routine'),
     scheduledDate: date().notNull(),
-    assignedUserId: uuid().notNull().references(() => users.id),
+    assignedUserId: uuid()
+      .notNull()
+      .references(() => users.id),
     /** The id of the current row in `assignments`. */
     assignmentId: uuid().notNull().defaultRandom(),
     status: inspectionStatusEnum().notNull().default('assigned'),
@@ -41,24 +64,37 @@ export const inspections = pgTable('inspections', {
     updatedAt: creationTimeColumn()
   },
   table => [
-    index('inspections_open_index').on(table.agencyId, table.assignedUserId).where(sql`${table.submittedAt} is null and ${table.cancelledAt} is null`),
+    index('inspections_open_index')
+      .on(table.agencyId, table.assignedUserId)
+      .where(sql`${table.submittedAt} is null and ${table.cancelledAt} is null`),
     index().on(table.agencyId, table.submittedAt),
     index().on(table.agencyId, table.scheduledDate),
     index().on(table.agencyId, table.inspectedOn),
     index().on(table.siteId, table.inspectedOn),
-    index().on(table.scheduleId).where(sql`${table.scheduleId} is not null`),
-    uniqueIndex().on(table.agencyId, table.importKey).where(sql`${table.importKey} is not null`)
+    index()
+      .on(table.scheduleId)
+      .where(sql`${table.scheduleId} is not null`),
+    uniqueIndex()
+      .on(table.agencyId, table.importKey)
+      .where(sql`${table.importKey} is not null`)
   ]
 )
 
 // oxlint-disable-next-line typescript/explicit-module-boundary-types -- Drizzle infers row types from the builder.
-export const inspectionIdColumn = () => uuid().notNull().references(() => inspections.id, { onDelete: 'cascade' })
+export const inspectionIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => inspections.id, { onDelete: 'cascade' })
 
-export const assignments = pgTable('assignments', {
+export const assignments = pgTable(
+  'assignments',
+  {
     id: idColumn(),
     inspectionId: inspectionIdColumn(),
     fromUserId: uuid().references(() => users.id),
-    toUserId: uuid().notNull().references(() => users.id),
+    toUserId: uuid()
+      .notNull()
+      .references(() => users.id),
     reason: text(),
     source: assignmentSourceEnum().notNull(),
     createdAt: creationTimeColumn()
@@ -67,13 +103,19 @@ export const assignments = pgTable('assignments', {
 )
 
 /** One row for each upload that was applied or refused: the idempotency record and the audit trail. */
-export const editRecords = pgTable('edit_records', {
+export const editRecords = pgTable(
+  'edit_records',
+  {
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
     /** The OutboxItem's id, or the photo's. */
     itemId: uuid().notNull(),
-    userId: uuid().notNull().references(() => users.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
     inspectionId: inspectionIdColumn(),
     kind: text().notNull(),
+    /** Names the record that a field edit wrote, such as `note:<id>`. */
+    recordKey: text(),
     payload: jsonb().$type<Record<string, unknown>>().notNull(),
     outcome: editOutcomeEnum().notNull(),
     errorCode: text(),

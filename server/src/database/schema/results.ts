@@ -9,20 +9,32 @@ import { contacts } from './sites'
 export const proofStatusEnum = pgEnum('proof_status', ['pending', 'accepted', 'returned'])
 
 /** The owner's private link to a report. The token is stored as it is, because the back office hands it over again. */
-export const ownerLinks = pgTable('owner_links', {
+export const ownerLinks = pgTable(
+  'owner_links',
+  {
     token: text().primaryKey(),
     inspectionId: inspectionIdColumn(),
     revokedAt: instantColumn(),
     createdAt: creationTimeColumn()
   },
-  table => [uniqueIndex().on(table.inspectionId).where(sql`${table.revokedAt} is null`)]
+  table => [
+    uniqueIndex()
+      .on(table.inspectionId)
+      .where(sql`${table.revokedAt} is null`)
+  ]
 )
 
 /** An owner's statement and photos that a violation is corrected. */
-export const proofs = pgTable('proofs', {
+export const proofs = pgTable(
+  'proofs',
+  {
     id: idColumn(),
-    agencyId: uuid().notNull().references(() => agencies.id),
-    violationId: text().notNull().references(() => violations.id),
+    agencyId: uuid()
+      .notNull()
+      .references(() => agencies.id),
+    violationId: text()
+      .notNull()
+      .references(() => violations.id),
     statement: text().notNull(),
     /** MediaStore keys. */
     photoKeys: text().array().notNull(),
@@ -32,25 +44,43 @@ export const proofs = pgTable('proofs', {
     reviewedAt: instantColumn(),
     createdAt: creationTimeColumn()
   },
-  table => [index().on(table.violationId), index().on(table.agencyId, table.status)]
+  table => [
+    index().on(table.violationId),
+    index().on(table.agencyId, table.status),
+    uniqueIndex('proofs_pending_index')
+      .on(table.violationId)
+      .where(sql`${table.status} = 'pending'`)
+  ]
 )
 
-export const notifications = pgTable('notifications', {
+export const notifications = pgTable(
+  'notifications',
+  {
     id: idColumn(),
-    agencyId: uuid().notNull().references(() => agencies.id),
+    agencyId: uuid()
+      .notNull()
+      .references(() => agencies.id),
     inspectionId: inspectionIdColumn(),
     /** Set when the notification announces the review of a proof, and null when it announces the report. */
     proofId: uuid().references(() => proofs.id),
-    recipientContactId: uuid().notNull().references(() => contacts.id),
+    recipientContactId: uuid()
+      .notNull()
+      .references(() => contacts.id),
     channel: notificationChannelEnum().notNull(),
     attemptCount: integer().notNull().default(0),
     lastError: text(),
+    lastAttemptAt: instantColumn(),
     sentAt: instantColumn(),
     createdAt: creationTimeColumn()
   },
   table => [
-    uniqueIndex().on(table.inspectionId).where(sql`${table.proofId} is null`),
+    uniqueIndex()
+      .on(table.inspectionId)
+      .where(sql`${table.proofId} is null`),
+    index('notifications_inspection_index').on(table.inspectionId),
     index().on(table.agencyId, table.createdAt),
-    index('notifications_unsent_index').on(table.agencyId).where(sql`${table.sentAt} is null`)
+    index('notifications_unsent_index')
+      .on(table.agencyId)
+      .where(sql`${table.sentAt} is null`)
   ]
 )

@@ -6,12 +6,22 @@ import { sites } from './sites'
 
 export const intervalUnitEnum = pgEnum('interval_unit', ['days', 'months'])
 
-export const schedules = pgTable('schedules', {
+export const schedules = pgTable(
+  'schedules',
+  {
     id: idColumn(),
-    agencyId: uuid().notNull().references(() => agencies.id),
-    siteId: uuid().notNull().references(() => sites.id),
-    typeId: uuid().notNull().references(() => inspectionTypes.id),
-    assignedUserId: uuid().notNull().references(() => users.id),
+    agencyId: uuid()
+      .notNull()
+      .references(() => agencies.id),
+    siteId: uuid()
+      .notNull()
+      .references(() => sites.id),
+    typeId: uuid()
+      .notNull()
+      .references(() => inspectionTypes.id),
+    assignedUserId: uuid()
+      .notNull()
+      .references(() => users.id),
     intervalCount: integer().notNull(),
     intervalUnit: intervalUnitEnum().notNull(),
     /** Due dates are whole intervals from this date, so that January 31 plus months does not drift to the 28th. */
@@ -24,9 +34,13 @@ export const schedules = pgTable('schedules', {
   table => [uniqueIndex().on(table.siteId, table.typeId), index().on(table.agencyId, table.nextDueDate)]
 )
 
-export const scheduleRuns = pgTable('schedule_runs', {
+export const scheduleRuns = pgTable(
+  'schedule_runs',
+  {
     id: idColumn(),
-    agencyId: uuid().notNull().references(() => agencies.id),
+    agencyId: uuid()
+      .notNull()
+      .references(() => agencies.id),
     createdCount: integer().notNull(),
     ranAt: creationTimeColumn()
   },

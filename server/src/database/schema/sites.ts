@@ -5,15 +5,21 @@ import { parcels } from './geo'
 
 export const contacts = pgTable('contacts', {
   id: idColumn(),
-  agencyId: uuid().notNull().references(() => agencies.id),
+  agencyId: uuid()
+    .notNull()
+    .references(() => agencies.id),
   name: text().notNull(),
   email: text(),
   phone: text()
 })
 
-export const sites = pgTable('sites', {
+export const sites = pgTable(
+  'sites',
+  {
     id: idColumn(),
-    agencyId: uuid().notNull().references(() => agencies.id),
+    agencyId: uuid()
+      .notNull()
+      .references(() => agencies.id),
     /** The agency's own identifier, such as a permit or business number. */
     facilityId: text(),
     name: text().notNull(),
@@ -40,6 +46,7 @@ export const sites = pgTable('sites', {
     index().on(table.parcelId),
     index().on(table.ownerContactId),
     index().using('gin', table.name.op('gin_trgm_ops')),
+    index().using('gin', table.businessName.op('gin_trgm_ops')),
     index().using('gin', table.address.op('gin_trgm_ops'))
   ]
 )

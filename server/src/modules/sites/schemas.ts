@@ -2,7 +2,9 @@ import { z } from '@hono/zod-openapi'
 import { INSPECTION_PURPOSES, SEVERITIES, VIOLATION_STATUSES } from '@placard/core'
 import { CalendarDateSchema, FieldValueSchema, IdSchema, InstantSchema } from '../../apiSchemas'
 
-export const FieldValueRecordSchema = z.object({ defId: IdSchema, recordId: z.string(), value: FieldValueSchema }).openapi('FieldValueRecord')
+export const FieldValueRecordSchema = z
+  .object({ defId: IdSchema, recordId: z.string(), value: FieldValueSchema })
+  .openapi('FieldValueRecord')
 
 export const violationShape = {
   id: z.string(),
@@ -21,9 +23,12 @@ export const violationShape = {
   isRepeat: z.boolean()
 }
 
-const PastViolationSchema = z.object({ ...violationShape, correctedOn: CalendarDateSchema.nullable() }).openapi('PastViolation')
+const PastViolationSchema = z
+  .object({ ...violationShape, correctedOn: CalendarDateSchema.nullable() })
+  .openapi('PastViolation')
 
-const PastInspectionSchema = z.object({
+const PastInspectionSchema = z
+  .object({
     id: IdSchema,
     typeId: IdSchema,
     purpose: z.enum(INSPECTION_PURPOSES),
@@ -31,16 +36,21 @@ const PastInspectionSchema = z.object({
     inspectorName: z.string(),
     score: z.number().nullable(),
     violations: z.array(PastViolationSchema)
-  }).openapi('PastInspection')
+  })
+  .openapi('PastInspection')
 
-const ParcelSchema = z.object({
+const ParcelSchema = z
+  .object({
     id: IdSchema,
     apn: z.string(),
     address: z.string(),
     geometry: z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(z.array(z.array(z.array(z.number())))) })
-  }).openapi('Parcel')
+  })
+  .openapi('Parcel')
 
-const ContactSchema = z.object({ id: IdSchema, name: z.string(), email: z.string().nullable(), phone: z.string().nullable() }).openapi('Contact')
+const ContactSchema = z
+  .object({ id: IdSchema, name: z.string(), email: z.string().nullable(), phone: z.string().nullable() })
+  .openapi('Contact')
 
 const siteSummaryShape = {
   id: IdSchema,
@@ -53,7 +63,8 @@ const siteSummaryShape = {
 
 export const SiteSummarySchema = z.object(siteSummaryShape).openapi('SiteSummary')
 
-export const SiteSchema = z.object({
+export const SiteSchema = z
+  .object({
     ...siteSummaryShape,
     facilityId: z.string().nullable(),
     state: z.string().nullable(),
@@ -65,8 +76,13 @@ export const SiteSchema = z.object({
     parcel: z.union([ParcelSchema, z.null()]),
     ownerContact: z.union([ContactSchema, z.null()]),
     fieldValues: z.array(FieldValueRecordSchema),
-    history: z.array(PastInspectionSchema).openapi({ description: 'Submitted inspections, newest first: the last 10 of each type, and any with an open violation' })
-  }).openapi('Site')
+    history: z
+      .array(PastInspectionSchema)
+      .openapi({
+        description: 'Submitted inspections, newest first: the last 10 of each type, and any with an open violation'
+      })
+  })
+  .openapi('Site')
 
 export type ParcelBody = z.infer<typeof ParcelSchema>
 export type PastInspectionBody = z.infer<typeof PastInspectionSchema>

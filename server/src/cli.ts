@@ -1,0 +1,19 @@
+import { Command } from 'commander'
+import { reportFailure } from './commandLine'
+import { loadConfig, loadEnvironmentFile } from './config'
+import { migrateDatabase } from './migrate'
+import { createAgencyCommand } from './modules/agencies/createAgencyCommand'
+import { createUserCommand } from './modules/users/createUserCommand'
+
+const migrateCommand = new Command('migrate').description('create or upgrade the database tables').action(async () => {
+  await migrateDatabase(loadConfig(process.env).databaseUrl)
+  console.log('The database is up to date.')
+})
+
+loadEnvironmentFile()
+await new Command('placard')
+  .addCommand(migrateCommand)
+  .addCommand(createAgencyCommand)
+  .addCommand(createUserCommand)
+  .parseAsync()
+  .catch(reportFailure)

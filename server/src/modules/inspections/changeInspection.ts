@@ -1,0 +1,88 @@
+import { canReassign } from '@placard/core'
+import { and, eq, sql } from 'drizzle-orm'
+import type { Transaction } from '../../database/connection'
+import { assignments, inspections, users, type Inspection } from '../../database/schema'
+import { getFirstRow } from '../../database/sqlHelpers'
+import { ApiError } from '../../errors'
+import { isAppUser } from '../auth/appUser'
+
+/** Every change to an inspection starts here, so that changes to one inspection run one after another. */
+export async function lockInspection(
+  transaction: Transaction,
+  agencyId: string,
+  inspectionId: string
+): Promise<Inspection | undefined> {
+  const [inspection] = await transaction
+    .select()
+    .from(inspections)
+    .where(and(eq(inspections.id, inspectionId), eq(inspections.agencyId, agencyId)))
+    .for('no key update')
+  return inspection
+}
+
+export function assertInspectionOpen(inspection: Inspection): void {
+  if (inspection.cancelledAt) throw new ApiError('inspection_cancelled', `Inspection ${inspection.id} is cancelled`)
+  if (inspection.status === 'submitted')
+    throw new ApiError('inspection_submitted', `Inspection ${inspection.id} is submitted`)
+}
+
+/** Writes `changes` to a locked inspection and returns its new version. */
+export async function updateInspection(
+  transaction: Transaction,
+  inspection: Inspection,
+  changes: Partial<Inspection> = {}
+): Promise<number> {
+  const rows = await transaction
+    .update(inspections)
+    .set({ ...changes, version: sql`${inspections.version} + 1` })
+    .where(eq(inspections.id, inspection.id))
+    .returning({ version: inspections.version })
+  return getFirstRow(rows).version
+}
+
+export async function reassignInspection(
+  transaction: Transaction,
+  inspection: Inspection,
+  { id, toUserId, reason }: { id?: string; toUserId: string; reason: string | null }
+): Promise<number> {
+  assertInspectionOpen(inspection)
+  if (!canReassign(inspection.status))
+    throw new ApiError('invalid_transition', `An inspection with status ${inspection.status} cannot be reassigned`)
+  if (toUserId === inspection.assignedUserId)
+    throw new ApiError('invalid_assignee', `toUserId ${toUserId} is already the assignee`)
+
+  const [target] = await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, toUserId), eq(users.agencyId, inspection.agencyId), isAppUser))
+  if (!target) throw new ApiError('invalid_assignee', `toUserId ${toUserId} is not an active inspector of this agency`)
+
+  const [assignment] = await transaction
+    .insert(assignments)
+    .values({
+      id,
+      inspectionId: inspection.id,
+      fromUserId: inspection.assignedUserId,
+      toUserId,
+      reason,
+      source: 'manual'
+    })
+    .onConflictDoNothing()
+    .returning()
+  if (!assignment) throw new ApiError('already_exists', `An assignment with id ${id} already exists`)
+  return updateInspection(transaction, inspection, { assignedUserId: toUserId, assignmentId: assignment.id })
+}
+
+export function rescheduleInspection(
+  transaction: Transaction,
+  inspection: Inspection,
+  scheduledDate: string
+): Promise<number> {
+  assertInspectionOpen(inspection)
+  return updateInspection(transaction, inspection, { scheduledDate })
+}
+
+export function cancelInspection(transaction: Transaction, inspection: Inspection, cancelledAt: Date): Promise<number> {
+  assertInspectionOpen(inspection)
+  return updateInspection(transaction, inspection, { cancelledAt })
+}

@@ -1,0 +1,8 @@
+import { deleteExpiredData } from './deleteExpiredData'
+import type { Dependencies } from './dependencies'
+import { QUEUE_NAMES } from './jobQueue'
+
+export async function startWorkers(dependencies: Dependencies): Promise<void> {
+  await dependencies.jobQueue.schedule(QUEUE_NAMES.deleteExpiredData, '17 * * * *')
+  await dependencies.jobQueue.work(QUEUE_NAMES.deleteExpiredData, () => deleteExpiredData(dependencies))
+}
