@@ -1,0 +1,2 @@
+export { RootLayout as default } from '@/features/Navigation/RootLayout'
+export { RecoveryScreen as ErrorBoundary } from '@/features/Recovery/RecoveryScreen'

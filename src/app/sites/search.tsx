@@ -1,0 +1,1 @@
+export { SiteSearchScreen as default } from '@/features/UnscheduledVisit/SiteSearchScreen'

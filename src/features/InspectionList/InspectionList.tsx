@@ -1,0 +1,96 @@
+import { SPACING } from '@placard/core'
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list'
+import { useScrollToTop } from 'expo-router'
+import { type ReactElement, useEffect, useMemo, useRef } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { SectionLabel } from '@/components/SectionLabel'
+import { CONTENT_COLUMN } from '@/constants/theme'
+import { useSyncRefreshControl } from '@/features/SyncQueue/useSyncRefreshControl'
+import { useToday } from '@/hooks/useToday'
+import { createSearchPredicate } from '@/utils/createSearchPredicate'
+import { formatNumber, joinParts } from '@/utils/format'
+
+import { getListItems, type ListItem } from './getListItems'
+import { InspectionCard } from './InspectionCard'
+import type { SortKey } from './listCriteria'
+import { useListCriteria } from './ListCriteriaProvider'
+import { ListEmptyState } from './ListEmptyState'
+import { MessageList } from './MessageList'
+import type { VisibleInspection } from './selectInspections'
+
+type InspectionListProps = { inspections: VisibleInspection[]; sortKey: SortKey; query: string }
+
+export function InspectionList({ inspections, sortKey, query }: InspectionListProps): ReactElement {
+  const today = useToday()
+  const { filter } = useListCriteria()
+  const refreshControl = useSyncRefreshControl()
+  const listRef = useRef<FlashListRef<ListItem>>(null)
+  useScrollToTop(listRef)
+
+  const items = useMemo(() => {
+    const matchesQuery = createSearchPredicate(query)
+    const matches = inspections.filter(({ site }) =>
+      matchesQuery(site.name, site.businessName, site.address, site.city, site.cersId)
+    )
+    return getListItems(matches, sortKey, today)
+  }, [inspections, query, sortKey, today])
+
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filter, query, sortKey])
+
+  if (items.length === 0) {
+    return (
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.empty}
+      >
+        <MessageList />
+        <ListEmptyState query={query} />
+      </ScrollView>
+    )
+  }
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      ListHeaderComponent={MessageList}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      // The default follows the first visible card to its new position after a change of sort.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+    />
+  )
+}
+
+function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
+  return (
+    <View style={styles.item}>
+      {item.kind === 'header' ? (
+        <SectionLabel
+          label={joinParts(item.title, formatNumber(item.count))}
+          color={item.isUrgent ? 'danger' : 'textSecondary'}
+        />
+      ) : (
+        <InspectionCard inspection={item.inspection} />
+      )}
+    </View>
+  )
+}
+
+function getItemKey(item: ListItem): string {
+  return item.kind === 'header' ? item.title : item.inspection.id
+}
+
+function getItemType(item: ListItem): string {
+  return item.kind
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, paddingTop: SPACING.sm },
+  item: { ...CONTENT_COLUMN, paddingBottom: 10, paddingHorizontal: SPACING.lg }
+})

@@ -1,0 +1,38 @@
+import { SPACING } from '@placard/core'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Banner } from '@/components/Banner'
+import { CONTENT_COLUMN } from '@/constants/theme'
+import { listMessages } from '@/database/queries/messages'
+import { dismissMessage } from '@/domain/useCases/outbox/dismissMessage'
+import { useLocalMutation } from '@/hooks/useLocalMutation'
+import { useLocalQuery } from '@/hooks/useLocalQuery'
+
+/** The changes that the server undid. Each stays until the user dismisses it. */
+export function MessageList(): ReactElement {
+  const { data: messages = [] } = useLocalQuery(['messages'], listMessages)
+  const dismissal = useLocalMutation(dismissMessage, { isEdit: false })
+  return (
+    <View style={styles.list}>
+      {messages.map(({ id, title, text }) => (
+        <View key={id} style={styles.message}>
+          <Banner
+            variant="card"
+            tone="danger"
+            icon={CircleAlert}
+            title={title}
+            message={text}
+            onDismiss={() => dismissal.mutate({ messageId: id })}
+          />
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  list: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg },
+  message: { paddingBottom: 10 }
+})

@@ -1,0 +1,45 @@
+import { formatCount } from '@placard/core'
+import { Tabs } from 'expo-router/js-tabs'
+import ClipboardList from 'lucide-react-native/icons/clipboard-list'
+import MapIcon from 'lucide-react-native/icons/map'
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import type { ReactElement } from 'react'
+
+import { countOutboxItems } from '@/database/queries/outbox'
+import { ListCriteriaProvider } from '@/features/InspectionList/ListCriteriaProvider'
+import { useLocalQuery } from '@/hooks/useLocalQuery'
+
+import { TabBar } from './TabBar'
+
+const MAX_BADGE_COUNT = 99
+
+export function TabsLayout(): ReactElement {
+  const { data: unsyncedCount = 0 } = useLocalQuery(['outboxItemCount'], countOutboxItems)
+  return (
+    <ListCriteriaProvider>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+        <Tabs.Screen
+          name="index"
+          options={{
+            title: 'Inspections',
+            tabBarIcon: ({ color, size }) => <ClipboardList color={color} size={size} />
+          }}
+        />
+        <Tabs.Screen
+          name="map"
+          options={{ title: 'Map', tabBarIcon: ({ color, size }) => <MapIcon color={color} size={size} /> }}
+        />
+        <Tabs.Screen
+          name="sync"
+          options={{
+            title: 'Sync',
+            tabBarIcon: ({ color, size }) => <RefreshCw color={color} size={size} />,
+            tabBarBadge: unsyncedCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unsyncedCount,
+            tabBarAccessibilityLabel:
+              unsyncedCount > 0 ? `Sync, ${formatCount(unsyncedCount, 'change')} waiting` : 'Sync'
+          }}
+        />
+      </Tabs>
+    </ListCriteriaProvider>
+  )
+}

@@ -1,0 +1,99 @@
+import { MAX_SHORT_TEXT_LENGTH } from '@placard/core'
+import sortBy from 'lodash/sortBy'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import { type ReactElement, useEffect, useState } from 'react'
+
+import { Banner } from '@/components/Banner'
+import { Button } from '@/components/Button'
+import { Sheet } from '@/components/Sheet'
+import { TextField } from '@/components/TextField'
+import { showToast } from '@/components/Toast'
+import { getInspectionDetail, type InspectionDetail } from '@/database/queries/inspectionDetail'
+import { getErrorMessage } from '@/domain/entities/errorMessages'
+import type { Inspector } from '@/domain/entities/records'
+import { reassignInspection } from '@/domain/useCases/inspections/reassignInspection'
+import { refreshInspectors } from '@/domain/useCases/sync/refreshInspectors'
+import { useLocalMutation } from '@/hooks/useLocalMutation'
+import { useLocalQuery } from '@/hooks/useLocalQuery'
+import { useSyncStatus } from '@/hooks/useSyncStatus'
+import { useServices } from '@/services'
+
+import { InspectorPicker } from './InspectorPicker'
+
+type ReassignSheetProps = { inspectionId: string; onClose: () => void }
+
+export function ReassignSheet({ inspectionId, onClose }: ReassignSheetProps): ReactElement | null {
+  const { data: detail } = useLocalQuery(['inspection', inspectionId], database =>
+    getInspectionDetail(database, inspectionId)
+  )
+  const isOnline = useSyncStatus(status => status.isOnline)
+  const { mutate: refresh } = useLocalMutation(refreshInspectors, { isEdit: false })
+
+  // A failure needs no message: the list from the last sync stays, and the server checks the choice.
+  useEffect(() => {
+    if (isOnline) refresh()
+  }, [isOnline, refresh])
+
+  return detail ? <ReassignForm detail={detail} onClose={onClose} /> : null
+}
+
+function ReassignForm({ detail, onClose }: { detail: InspectionDetail; onClose: () => void }): ReactElement {
+  const { haptics } = useServices()
+  const reassignment = useLocalMutation(reassignInspection)
+  const [targetId, setTargetId] = useState<string | null>(null)
+  const [reason, setReason] = useState('')
+
+  const { inspection, settings } = detail
+  const candidates = sortBy(
+    settings.inspectors.filter(({ id, active }) => active && id !== inspection.assignedUserId),
+    'displayName'
+  )
+  const target = candidates.find(({ id }) => id === targetId)
+  const isOwnInspection = inspection.assignedUserId === settings.user.id
+
+  function reassignTo({ id, displayName }: Inspector) {
+    reassignment.mutate(
+      { inspectionId: inspection.id, toUserId: id, reason },
+      {
+        onSuccess: () => {
+          haptics.play('success')
+          showToast(`Reassigning to ${displayName}`)
+          onClose()
+        },
+        onError: () => haptics.play('error')
+      }
+    )
+  }
+
+  return (
+    <Sheet
+      title="Reassign inspection"
+      subtitle={`${isOwnInspection ? 'Your' : 'Its'} notes, photos and violations go with it.`}
+      hasUnsavedInput={reason !== ''}
+      onClose={onClose}
+      footer={
+        <>
+          {reassignment.error ? (
+            <Banner variant="card" tone="danger" icon={CircleAlert} title={getErrorMessage(reassignment.error)} />
+          ) : null}
+          <TextField
+            label="Reason"
+            placeholder="Optional"
+            value={reason}
+            maxLength={MAX_SHORT_TEXT_LENGTH}
+            enterKeyHint="done"
+            onChangeText={setReason}
+          />
+          <Button
+            label={target ? `Reassign to ${target.displayName}` : 'Choose an inspector'}
+            isDisabled={!target}
+            isLoading={reassignment.isPending}
+            onPress={() => target && reassignTo(target)}
+          />
+        </>
+      }
+    >
+      <InspectorPicker inspectors={candidates} selectedId={targetId} onSelect={setTargetId} />
+    </Sheet>
+  )
+}
