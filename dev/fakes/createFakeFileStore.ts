@@ -8,7 +8,6 @@ export type BlobStorage = {
   write: (path: string, blob: Blob) => Promise<void>
   remove: (path: string) => Promise<void>
   getUri: (path: string) => string
-  readBase64: (blob: Blob) => Promise<string>
   readTemporaryFile: (uri: string) => Promise<Blob>
 }
 
@@ -30,7 +29,6 @@ export function createFakeFileStore(device: FakeDevice, storage: BlobStorage): F
     getUri: storage.getUri,
     exists: async path => findPaths(path).length > 0,
     moveFile: async (sourceUri, path) => storage.write(path, await storage.readTemporaryFile(sourceUri)),
-    readBase64: async path => storage.readBase64(readFile(path)),
     remove: async path => {
       await Promise.all(findPaths(path).map(storage.remove))
     },

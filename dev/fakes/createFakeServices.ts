@@ -31,7 +31,8 @@ export function createFakeServices(overrides: Partial<Services> = {}): FakeServi
     device,
     fileStore: createFakeFileStore(device, createMemoryBlobStorage()),
     imageCompressor: {
-      compressImage: async uri => ({ uri, width: 16, height: 12, byteCount: decodeDataUri(uri).length })
+      compressImage: async uri => ({ uri, width: 16, height: 12, byteCount: decodeDataUri(uri).length }),
+      createPrintDataUri: async () => SAMPLE_IMAGE_URI
     },
     keyValueStore: createMemoryStore(),
     sqlite: createFakeSqliteDriver(),
@@ -60,7 +61,6 @@ function createMemoryBlobStorage(): BlobStorage {
     write: async (path, blob) => void blobs.set(path, blob),
     remove: async path => void blobs.delete(path),
     getUri: path => `file:///documents/${path}`,
-    readBase64: async blob => Buffer.from(await blob.arrayBuffer()).toString('base64'),
     readTemporaryFile: async uri => new NodeBlob([decodeDataUri(uri)]) as Blob
   }
 }

@@ -1,5 +1,10 @@
 import type { ImageCompressor } from '@/domain/ports/ImageCompressor'
-import { encodeWithinPhotoLimits } from '@/infrastructure/device/encodeWithinPhotoLimits'
+import {
+  encodeWithinPhotoLimits,
+  PRINT_ENCODING,
+  scaleToFit,
+  type ImageSize
+} from '@/infrastructure/device/encodeWithinPhotoLimits'
 
 export async function fetchBlob(uri: string): Promise<Blob> {
   const response = await fetch(uri)
@@ -25,12 +30,22 @@ export const fakeImageCompressor: ImageCompressor = {
   compressImage: async sourceUri => {
     const bitmap = await createImageBitmap(await fetchBlob(sourceUri))
 
-    return encodeWithinPhotoLimits(bitmap, async ({ width, height }, quality) => {
-      const canvas = new OffscreenCanvas(width, height)
-      canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height)
-      const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality })
+    return encodeWithinPhotoLimits(bitmap, async (size, quality) => {
+      const blob = await fetchBlob(encodeDataUri(bitmap, size, quality))
 
-      return { uri: URL.createObjectURL(blob), width, height, byteCount: blob.size }
+      return { ...size, uri: URL.createObjectURL(blob), byteCount: blob.size }
     })
+  },
+  createPrintDataUri: async sourceUri => {
+    const bitmap = await createImageBitmap(await fetchBlob(sourceUri))
+
+    return encodeDataUri(bitmap, scaleToFit(bitmap, PRINT_ENCODING.maxEdgePixels), PRINT_ENCODING.quality)
   }
+}
+
+function encodeDataUri(bitmap: ImageBitmap, size: ImageSize, quality: number): string {
+  const canvas = Object.assign(document.createElement('canvas'), size)
+  canvas.getContext('2d')?.drawImage(bitmap, 0, 0, size.width, size.height)
+
+  return canvas.toDataURL('image/jpeg', quality)
 }

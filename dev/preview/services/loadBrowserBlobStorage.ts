@@ -31,16 +31,6 @@ export async function loadBrowserBlobStorage(): Promise<BlobStorage> {
       objectUrls.delete(path)
     },
     getUri: path => objectUrls.get(path) ?? KEY_PREFIX + path,
-    readBase64,
     readTemporaryFile: fetchBlob
   }
-}
-
-function readBase64(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader()
-    reader.addEventListener('load', () => resolve(String(reader.result).replace(/^.*;base64,/, '')))
-    reader.addEventListener('error', () => reject(reader.error))
-    reader.readAsDataURL(blob)
-  })
 }

@@ -33,7 +33,6 @@ export type FileStore = {
   exists: (path: string) => Promise<boolean>
   /** Moves the temporary file at `sourceUri`, such as a compressed image, to `path`. */
   moveFile: (sourceUri: string, path: string) => Promise<void>
-  readBase64: (path: string) => Promise<string>
   /** Deletes a file, or a directory with its contents. A missing `path` is not an error. */
   remove: (path: string) => Promise<void>
   /** Resolves to the names of the files directly in `directoryPath`, or to none when it is missing. */

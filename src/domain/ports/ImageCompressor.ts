@@ -9,4 +9,6 @@ export type CompressedImage = {
 export type ImageCompressor = {
   /** Fits the image within `MAX_PHOTO_EDGE_PIXELS` and `MAX_PHOTO_BYTES`. Rejects when `sourceUri` is not an image. */
   compressImage: (sourceUri: string) => Promise<CompressedImage>
+  /** Resolves to a JPEG `data:` URI that is small enough to embed dozens in a printed page. */
+  createPrintDataUri: (sourceUri: string) => Promise<string>
 }

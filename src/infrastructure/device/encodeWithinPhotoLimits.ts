@@ -4,6 +4,8 @@ import type { CompressedImage } from '@/domain/ports/ImageCompressor'
 
 export type ImageSize = { width: number; height: number }
 
+export const PRINT_ENCODING = { maxEdgePixels: 800, quality: 0.7 }
+
 /** Ordered from best to smallest. The last one holds even an image of pure noise under `MAX_PHOTO_BYTES`. */
 const ENCODINGS = [
   { maxEdgePixels: MAX_PHOTO_EDGE_PIXELS, quality: 0.8 },
@@ -27,7 +29,7 @@ export async function encodeWithinPhotoLimits(
   )
 }
 
-function scaleToFit({ width, height }: ImageSize, maxEdgePixels: number): ImageSize {
+export function scaleToFit({ width, height }: ImageSize, maxEdgePixels: number): ImageSize {
   const scale = Math.min(1, maxEdgePixels / Math.max(width, height))
 
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) }

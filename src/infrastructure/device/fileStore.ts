@@ -9,7 +9,6 @@ export const fileStore: FileStore = {
   getUri: path => getFile(path).uri,
   exists: async path => getEntry(path).exists,
   moveFile,
-  readBase64: async path => getFile(path).base64(),
   remove: async path => deleteIfExists(getEntry(path)),
   listFileNames: async directoryPath => {
     const directory = new Directory(Paths.document, directoryPath)

@@ -44,7 +44,7 @@ function createMockContext(sourceUri: string): object {
               .toBuffer()
           )
 
-          return { uri, ...size }
+          return { uri, ...size, base64: mockFiles.get(uri)?.toString('base64') }
         }
       })
     }
@@ -105,6 +105,15 @@ describe('imageCompressor', () => {
     )
 
     expect(byteCount).toBeLessThan(1_500_000)
+  })
+
+  test('creates an 800 pixel JPEG data URI for printing', async () => {
+    mockFiles.set('file:///documents/a.jpg', await createBlankImage(2048, 1536).jpeg().toBuffer())
+
+    const dataUri = await imageCompressor.createPrintDataUri('file:///documents/a.jpg')
+
+    const bytes = Buffer.from(dataUri.replace('data:image/jpeg;base64,', ''), 'base64')
+    expect(await sharp(bytes).metadata()).toMatchObject({ format: 'jpeg', width: 800, height: 600 })
   })
 
   test('releases every native object', async () => {

@@ -42,10 +42,6 @@ export class File extends Entry {
     return this.readContents().length
   }
 
-  async base64(): Promise<string> {
-    return btoa(this.readContents())
-  }
-
   delete(): void {
     if (!mockDisk.contentsByUri.delete(this.uri)) throw new Error(`${this.uri} does not exist`)
   }
@@ -98,5 +94,5 @@ export const Paths = {
   },
   cache: new Directory('file:///cache'),
   join: joinSegments,
-  info: (uri: string) => ({ isDirectory: mockDisk.directoryUris.has(uri) })
+  info: (uri: string): { isDirectory: boolean } => ({ isDirectory: mockDisk.directoryUris.has(uri) })
 }

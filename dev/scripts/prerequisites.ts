@@ -1,0 +1,49 @@
+import { existsSync } from 'node:fs'
+import path from 'node:path'
+
+import { SERVER_DIRECTORY } from './paths'
+
+const NODE_MAJOR_VERSION = 24
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome']
+
+/** Ends a script with one line that says what to do, instead of a stack trace. */
+export function exitWithMessage(message: string): never {
+  console.error(message)
+  process.exit(1)
+}
+
+export function checkNodeAndServerPackages(): void {
+  if (Number.parseInt(process.versions.node) !== NODE_MAJOR_VERSION) {
+    exitWithMessage(
+      `Placard needs Node ${NODE_MAJOR_VERSION}, and this is ${process.version}. Switch to it, then run "npm ci" again.`
+    )
+  }
+  if (!existsSync(path.join(SERVER_DIRECTORY, 'node_modules'))) {
+    exitWithMessage('The server\'s packages are missing. Run "npm ci --prefix server".')
+  }
+}
+
+/** Adds `server/.env` to `process.env`, whose own values take precedence, and returns `DATABASE_URL`. */
+export function loadDatabaseUrl(): string {
+  const envFilePath = path.join(SERVER_DIRECTORY, '.env')
+  if (existsSync(envFilePath)) process.loadEnvFile(envFilePath)
+
+  return (
+    process.env.DATABASE_URL ||
+    exitWithMessage(
+      'Set DATABASE_URL in the environment or in server/.env, such as postgres://user:password@localhost:5432/placard.'
+    )
+  )
+}
+
+export function findChromium(): string {
+  const directories = process.env.PATH?.split(path.delimiter) ?? []
+  const candidates = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : CHROMIUM_COMMANDS.flatMap(command => directories.map(directory => path.join(directory, command)))
+
+  return (
+    candidates.find(existsSync) ??
+    exitWithMessage('Chromium was not found. Install it, or set CHROMIUM_PATH to its executable.')
+  )
+}
