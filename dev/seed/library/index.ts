@@ -45,3 +45,9 @@ function toEntries(program: Program, rowsByCategory: LibraryRowsByCategory, firs
       cersViolationType: firstCersType === undefined ? null : String(firstCersType + index * 2)
     }))
 }
+
+export function getLibraryEntry(code: string): LibraryEntry {
+  const entry = LIBRARY.find(candidate => candidate.code === code)
+  if (!entry) throw new Error(`LIBRARY has no entry with code "${code}"`)
+  return entry
+}
