@@ -1,0 +1,25 @@
+import Navigation from 'lucide-react-native/icons/navigation'
+import type { ReactElement } from 'react'
+
+import { Button } from '@/components/Button'
+import { showToast } from '@/components/Toast'
+import { useServices } from '@/services'
+
+type Props = { destination: { address: string; city: string | null; lat: number | null; lon: number | null } }
+
+export function DirectionsButton({ destination: { address, city, lat, lon } }: Props): ReactElement {
+  const { externalLinks } = useServices()
+
+  function openDirections() {
+    externalLinks
+      .openDirections({
+        address: city ? `${address}, ${city}` : address,
+        coordinates: lat === null || lon === null ? null : { lat, lon }
+      })
+      .catch(() => showToast('This phone has no maps app.', 'error'))
+  }
+
+  return (
+    <Button label="Directions" icon={Navigation} variant="secondary" isCompact isExpanded onPress={openDirections} />
+  )
+}
