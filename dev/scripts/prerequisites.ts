@@ -23,19 +23,6 @@ export function checkNodeAndServerPackages(): void {
   }
 }
 
-/** Adds `server/.env` to `process.env`, whose own values take precedence, and returns `DATABASE_URL`. */
-export function loadDatabaseUrl(): string {
-  const envFilePath = path.join(SERVER_DIRECTORY, '.env')
-  if (existsSync(envFilePath)) process.loadEnvFile(envFilePath)
-
-  return (
-    process.env.DATABASE_URL ||
-    exitWithMessage(
-      'Set DATABASE_URL in the environment or in server/.env, such as postgres://user:password@localhost:5432/placard.'
-    )
-  )
-}
-
 export function findChromium(): string {
   const directories = process.env.PATH?.split(path.delimiter) ?? []
   const candidates = process.env.CHROMIUM_PATH

@@ -3,28 +3,26 @@ import { createHash } from 'node:crypto'
 import { existsSync, globSync, readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 
-import { PREVIEW_DIRECTORY, REPOSITORY_ROOT } from '../../dev/scripts/paths'
+import { test } from '@playwright/test'
+
+import { PREVIEW_DIRECTORY, PREVIEW_EXPORT_DIRECTORY, REPOSITORY_ROOT } from '../../dev/scripts/paths'
 
 const SOURCE_PATTERNS = ['package-lock.json', '{assets,src,packages/core/src,dev/fakes,dev/preview}/**/*.*']
 const EXCLUDED_PATTERNS = ['**/{__tests__,dist,node_modules}/**', '**/*.test.ts', 'dev/preview/public/*.mjs']
 
-const OUTPUT_DIRECTORY = path.join(PREVIEW_DIRECTORY, 'dist')
-const SOURCE_HASH_PATH = path.join(OUTPUT_DIRECTORY, 'source-hash.txt')
+const SOURCE_HASH_PATH = path.join(PREVIEW_EXPORT_DIRECTORY, 'source-hash.txt')
 
-/** Exports the production preview, unless the last export has the same sources. Returns its directory. */
-export function exportPreview(): string {
+test('exports the production preview, unless its sources are unchanged', () => {
   const sourceHash = hashSources()
-  if (existsSync(SOURCE_HASH_PATH) && readFileSync(SOURCE_HASH_PATH, 'utf8') === sourceHash) return OUTPUT_DIRECTORY
+  if (existsSync(SOURCE_HASH_PATH) && readFileSync(SOURCE_HASH_PATH, 'utf8') === sourceHash) return
 
-  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY], {
+  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', PREVIEW_EXPORT_DIRECTORY], {
     cwd: PREVIEW_DIRECTORY,
     env: { ...process.env, EXPO_OFFLINE: '1' },
     encoding: 'utf8'
   })
   writeFileSync(SOURCE_HASH_PATH, sourceHash)
-
-  return OUTPUT_DIRECTORY
-}
+})
 
 function hashSources(): string {
   const hash = createHash('sha256')
