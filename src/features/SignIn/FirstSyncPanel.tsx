@@ -26,7 +26,7 @@ const RECORD_KINDS = [
 export function FirstSyncPanel(): ReactElement {
   const progress = useSyncStatus(status => status.downloadProgress)
   const failureMessage = useSyncStatus(({ isOnline, isSyncing, errorMessage }) => {
-    if (!isOnline) return getErrorCodeMessage('sign_in_offline')
+    if (!isOnline) return getErrorCodeMessage('first_sign_in_offline')
     return isSyncing ? null : errorMessage
   })
   const counts = progress ? RECORD_KINDS.map(({ key }) => progress[key]) : []

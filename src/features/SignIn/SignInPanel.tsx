@@ -18,7 +18,7 @@ export function SignInPanel(): ReactElement {
   return (
     <>
       {isOnline ? null : (
-        <Banner variant="card" tone="warning" icon={CloudOff} title={getErrorCodeMessage('sign_in_offline')} />
+        <Banner variant="card" tone="warning" icon={CloudOff} title={getErrorCodeMessage('first_sign_in_offline')} />
       )}
       {isOnline && error ? (
         <Banner variant="card" tone="danger" icon={CircleAlert} title={getErrorMessage(error)} />
