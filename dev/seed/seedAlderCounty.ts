@@ -53,6 +53,7 @@ async function createAgency({ clock, database, mediaStore }: Dependencies, town:
     await writePhotoFiles(mediaStore, mediaKey, await createPhotoFiles(await renderScene(scene), MAX_PHOTO_EDGE_PIXELS))
   }
   await database.transaction(transaction => insertRows(transaction, context.rows))
+  await database.execute('analyze')
   return context.agencyId
 }
 

@@ -10,11 +10,11 @@ const DEFINITIONS = `
   <radialGradient id="vignette" r=".8"><stop offset=".55" stop-opacity="0"/><stop offset="1" stop-opacity=".45"/></radialGradient>
   <filter id="blur" x="-30%" y="-60%" width="160%" height="220%"><feGaussianBlur stdDeviation="9"/></filter>`
 
-function drawWasteLabel(transform: string): string {
+function drawWasteLabel(transform: string, contents = 'Nickel rinse water', startDate = ''): string {
   const rows = [
-    ['Contents', 'Nickel rinse water'],
+    ['Contents', contents],
     ['Hazard', 'Toxic, liquid'],
-    ['Start date', '']
+    ['Start date', startDate]
   ]
   return `<g transform="${transform}">
     <rect width="400" height="340" rx="8" fill="#f2cf35"/>
@@ -33,6 +33,12 @@ function drawDrum(x: number, y: number, isOpen: boolean): string {
     ${isOpen ? '<ellipse cx="90" cy="5" rx="80" ry="18" fill="url(#liquid)"/>' : '<ellipse cx="135" rx="13" ry="5" fill="#d8dde3"/>'}
     ${drawWasteLabel('translate(52 122) scale(.19)')}
   </g>`
+}
+
+function drawDrumCloseUp(contents: string, startDate: string): string {
+  return `<rect width="800" height="600" fill="url(#floor)"/><rect x="50" width="700" height="600" fill="url(#drum)"/>
+    <path d="M46 40q354 70 708 0M46 530q354 70 708 0" fill="none" stroke="#10294f" stroke-width="20"/>
+    ${drawWasteLabel('translate(178 140) rotate(-2) scale(1.1)', contents, startDate)}`
 }
 
 const SCENES = {
@@ -56,12 +62,11 @@ const SCENES = {
     ${range(14)
       .map(
         index =>
-          `<circle cx="${470 + 110 * Math.sin(index * 2.1)}" cy="${370 + 38 * Math.cos(index * 1.3)}" r="${4 + (index % 4) * 2}" fill="none" stroke="#d6e2b8" opacity=".6"/>`
+          `<circle cx="${470 + 110 * Math.sin(index * 2.4)}" cy="${370 + 38 * Math.cos(index * 1.3)}" r="${4 + (index % 4) * 2}" fill="none" stroke="#d6e2b8" opacity=".6"/>`
       )
       .join('')}`,
-  drumLabel: `<rect width="800" height="600" fill="url(#floor)"/><rect x="50" width="700" height="600" fill="url(#drum)"/>
-    <path d="M46 40q354 70 708 0M46 530q354 70 708 0" fill="none" stroke="#10294f" stroke-width="20"/>
-    ${drawWasteLabel('translate(178 140) rotate(-2) scale(1.1)')}`,
+  drumLabel: drawDrumCloseUp('Nickel rinse water', ''),
+  completedDrumLabel: drawDrumCloseUp('Spent press solvent', '1st of the month'),
   thermometer: `<rect width="800" height="600" fill="url(#steel)"/>
     ${['#5f9e45', '#e0812c', '#e8e0bd']
       .map(

@@ -13,6 +13,7 @@ import type { Row } from './rowSet'
 
 const VISIT_DURATION_MINUTES = 50
 const LEAD_DAY_COUNT = 14
+const SCHEDULE_RUN_MINUTE = 4 * 60
 
 export function addInspectionRows(context: SeedContext, series: InspectionSeries, visit: Visit): void {
   const { agencyId, rows, today, getId, getInstant } = context
@@ -56,7 +57,7 @@ function addAssignments(
     inspectionId,
     toUserId: getId('user', site.inspector),
     source: visit.purpose === 'routine' ? 'schedule' : 'manual',
-    createdAt: getInstant(addDays(today, Math.min(visit.dayOffset - LEAD_DAY_COUNT, -1)), 4 * 60)
+    createdAt: getInstant(addDays(today, Math.min(visit.dayOffset - LEAD_DAY_COUNT, -1)), SCHEDULE_RUN_MINUTE)
   } satisfies Row<'assignments'>
   rows.assignments.push(firstAssignment)
   if (!visit.reassignment) return { assignmentId: firstAssignment.id, assignedUserId: firstAssignment.toUserId }

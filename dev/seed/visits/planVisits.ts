@@ -42,6 +42,7 @@ export function planVisits(context: Context): Visit[] {
   return sortBy([...history, ...scriptedVisits], visit => visit.dayOffset)
 }
 
+/** Returns a submitted routine visit, moved back to Friday when `latestDayOffset` falls on a weekend. */
 function createVisit({ random, today, siteName, program }: Context, latestDayOffset: number): Visit {
   const weekday = new Date(addDays(today, latestDayOffset)).getUTCDay()
   const daysSinceFriday = { 0: 2, 6: 1 }[weekday] ?? 0

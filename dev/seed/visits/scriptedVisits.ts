@@ -114,7 +114,7 @@ export const SCRIPTED_VISITS: Visit[] = [
           status: 'pending',
           dayCount: 9,
           statement: 'We labeled the solvent drum and added label checks to the Friday walk-through.',
-          scene: 'drumLabel'
+          scene: 'completedDrumLabel'
         }
       },
       { code: 'HW-161', status: 'out' }
