@@ -1,4 +1,5 @@
 import type { Severity } from '@placard/core'
+import pick from 'lodash/pick'
 import type { Program } from '../programs'
 import { HAZARDOUS_WASTE_ROWS } from './hazardousWaste'
 import { PUBLIC_POOL_ROWS } from './publicPool'
@@ -18,6 +19,8 @@ export type LibraryEntry = {
   exampleComment: string
   cersViolationType: string | null
 }
+
+const SHARED_COLUMN_NAMES = ['code', 'title', 'category', 'points', 'citation', 'cersViolationType'] as const
 
 const POINTS_BY_SEVERITY: Record<Severity, number> = { minor: 2, major: 4, critical: 7 }
 
@@ -50,4 +53,9 @@ export function getLibraryEntry(code: string): LibraryEntry {
   const entry = LIBRARY.find(candidate => candidate.code === code)
   if (!entry) throw new Error(`LIBRARY has no entry with code "${code}"`)
   return entry
+}
+
+/** Returns the columns that a violation copies from its library item. */
+export function getSharedColumns(entry: LibraryEntry): Pick<LibraryEntry, (typeof SHARED_COLUMN_NAMES)[number]> {
+  return pick(entry, SHARED_COLUMN_NAMES)
 }

@@ -1,7 +1,7 @@
 import type { Severity } from '@placard/core'
 
 /** `exampleComment` becomes the inspector's comment when the generated history cites the item. */
-export type LibraryRow = [
+type LibraryRow = [
   code: string,
   severity: Severity,
   title: string,

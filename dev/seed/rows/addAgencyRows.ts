@@ -1,6 +1,6 @@
 import { FIELD_ENTITIES, normalizeAddress, type FieldDefinition } from '@placard/core'
 import { FIELDS } from '../fields'
-import { LIBRARY } from '../library'
+import { getSharedColumns, LIBRARY } from '../library'
 import { PROGRAMS } from '../programs'
 import { DEMO_AGENCY_SLUG, TEST_LOGINS } from '../testLogins'
 import type { Town } from '../town/generateTown'
@@ -48,29 +48,14 @@ export function addAgencyRows(context: SeedContext, town: Town, passwordHash: st
   for (const [program, { inspectionTypeName: name, icon, cersProgramElement }] of Object.entries(PROGRAMS)) {
     rows.inspectionTypes.push({ id: getId('inspectionType', program), agencyId, name, icon, cersProgramElement })
   }
-  for (const {
-    program,
-    code,
-    title,
-    category,
-    severity,
-    points,
-    citation,
-    cersViolationType,
-    correctiveAction
-  } of LIBRARY) {
+  for (const entry of LIBRARY) {
     rows.libraryItems.push({
-      id: getId('libraryItem', code),
+      ...getSharedColumns(entry),
+      id: getId('libraryItem', entry.code),
       agencyId,
-      code,
-      title,
-      category,
-      points,
-      citation,
-      cersViolationType,
-      defaultSeverity: severity,
-      defaultCorrectiveAction: correctiveAction,
-      inspectionTypeIds: [getId('inspectionType', program)]
+      defaultSeverity: entry.severity,
+      defaultCorrectiveAction: entry.correctiveAction,
+      inspectionTypeIds: [getId('inspectionType', entry.program)]
     })
   }
   rows.fieldDefinitions.push(...getDemoFieldDefinitions(context).map(definition => ({ ...definition, agencyId })))

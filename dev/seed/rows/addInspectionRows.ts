@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { addDays, getViolationId, hasReachedStatus } from '@placard/core'
 import { generateFieldValues } from '../fields'
-import { getLibraryEntry } from '../library'
+import { getLibraryEntry, getSharedColumns } from '../library'
 import type { SiteEntry } from '../sites'
 import type { Position } from '../town/projection'
 import { CORRECTION_DAY_COUNTS } from '../visits/planVisits'
@@ -107,23 +107,18 @@ function createViolations(
   photoIdsByCode: Map<string, string[]>
 ): ViolationRow[] {
   return visit.findings.map(({ code, status, comment }, findingIndex) => {
-    const { title, category, points, citation, cersViolationType, severity, ...entry } = getLibraryEntry(code)
+    const entry = getLibraryEntry(code)
     const libraryItemId = getId('libraryItem', code)
     return {
       id: getViolationId(inspection.id, libraryItemId),
       inspectionId: inspection.id,
       libraryItemId,
-      code,
-      title,
-      category,
-      points,
-      citation,
-      cersViolationType,
-      severity,
+      ...getSharedColumns(entry),
+      severity: entry.severity,
       status,
       comment: comment ?? entry.exampleComment,
       correctiveAction: entry.correctiveAction,
-      correctBy: status === 'out' ? addDays(inspection.scheduledDate, CORRECTION_DAY_COUNTS[severity]) : null,
+      correctBy: status === 'out' ? addDays(inspection.scheduledDate, CORRECTION_DAY_COUNTS[entry.severity]) : null,
       photoIds: photoIdsByCode.get(code) ?? [],
       authorId: inspection.assignedUserId,
       createdAt: getInstant(inspection.scheduledDate, visit.startMinute + 5 * (findingIndex + 1))

@@ -13,7 +13,7 @@ import {
 } from './projection'
 
 export type Lot = { apn: string; address: string; outline: Polygon; building: Polygon; addressPosition: Position }
-export type OpenSpaceArea = OpenSpace & { outline: Polygon; center: Position }
+type OpenSpaceArea = OpenSpace & { outline: Polygon; center: Position }
 export type Town = { lots: Lot[]; openSpaces: OpenSpaceArea[] }
 
 type Interval = [from: number, to: number]
