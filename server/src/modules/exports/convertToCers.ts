@@ -8,7 +8,7 @@ const CLASSES_BY_SEVERITY: Record<Severity, string> = { critical: '1', major: '2
 const RTC_QUALIFIERS = { documented: '1', observed: '2' }
 
 const CERS_ID_PATTERN = /^[1-9]\d{7,8}$/
-const VIOLATION_TYPE_PATTERN = /^(\d{4}|\d{7})$/
+export const VIOLATION_TYPE_PATTERN = /^(\d{4}|\d{7})$/
 
 export const CERS_PROBLEM_MESSAGES = {
   missing_cers_id: 'The site has no CERS ID.',
