@@ -39,7 +39,7 @@ export async function refundRateLimit(dependencies: Dependencies, limit: RateLim
 }
 
 /** Each proxy appends its peer to X-Forwarded-For, so only the last `trustedProxyCount` entries can be believed. */
-export function getClientAddress({ config }: Dependencies, context: Context): string {
+export function getClientAddress({ config }: Pick<Dependencies, 'config'>, context: Context): string {
   const bindings: Partial<HttpBindings> | undefined = context.env
   const socketAddress = bindings?.incoming?.socket.remoteAddress ?? 'unknown'
   const addresses = [...(context.req.header('X-Forwarded-For')?.split(',') ?? []), socketAddress]
