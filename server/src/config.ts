@@ -1,7 +1,11 @@
 import { existsSync } from 'node:fs'
-import { isAbsolute } from 'node:path'
+import { isAbsolute, join, resolve } from 'node:path'
+import { fileURLToPath } from 'node:url'
 import { z } from 'zod'
 import { StartupError } from './startupError'
+
+// The same relative path holds from src/ and from the bundle in dist/.
+export const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url))
 
 const UrlListSchema = z
   .string()
@@ -44,7 +48,7 @@ type Environment = Record<string, string | undefined>
 
 /** Adds the variables of server/.env, when it exists, to those of the process. The process's own win. */
 export function loadEnvironmentFile(): void {
-  const file = new URL('../.env', import.meta.url)
+  const file = join(SERVER_DIRECTORY, '.env')
   if (existsSync(file)) process.loadEnvFile(file)
 }
 
@@ -62,7 +66,7 @@ export function loadConfig(environment: Environment): Config {
     host: variables.HOST,
     port: variables.PORT,
     publicUrl: new URL(variables.PUBLIC_URL ?? `http://localhost:${variables.PORT}`).origin,
-    mediaDirectory: variables.MEDIA_DIRECTORY,
+    mediaDirectory: resolve(SERVER_DIRECTORY, variables.MEDIA_DIRECTORY),
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
     corsOrigins: variables.CORS_ORIGINS,
@@ -87,7 +91,7 @@ export function assertSafeConfig(config: Config, environment: Environment): void
       .filter(isRemoteHttpUrl)
       .map(url => `${url} must use https`)
   ]
-  if (!isAbsolute(config.mediaDirectory)) problems.push('MEDIA_DIRECTORY must be an absolute path')
+  if (!isAbsolute(environment.MEDIA_DIRECTORY ?? '')) problems.push('MEDIA_DIRECTORY must be an absolute path')
   if (config.publicUrl.startsWith('https:') && config.trustedProxyCount === 0) {
     problems.push(
       'TRUSTED_PROXY_COUNT must be at least 1 behind a TLS proxy, or all clients would share one rate limit'

@@ -5,6 +5,7 @@ import { describeJson, ERROR_RESPONSES } from './apiSchemas'
 import type { Dependencies } from './dependencies'
 import { ApiError } from './errors'
 import { createAuthRoutes } from './modules/auth/routes'
+import { createGeoRoutes } from './modules/geo/routes'
 import { createInspectorRoutes } from './modules/inspectors/routes'
 import { createOutboxRoutes } from './modules/outbox/routes'
 import { createPhotoRoutes } from './modules/photos/routes'
@@ -37,5 +38,6 @@ export function createApi(dependencies: Dependencies): OpenAPIHono {
   api.route('/', createPhotoRoutes(dependencies))
   api.route('/', createInspectorRoutes(dependencies))
   api.route('/', createSiteRoutes(dependencies))
+  api.route('/', createGeoRoutes(dependencies))
   return api
 }

@@ -10,11 +10,18 @@ const server = await setUpTestServer()
 test('GET /health answers 200 with a request id', async () => {
   const response = await server.app.request('/health')
 
-  expect([response.status, response.headers.get('X-Request-Id')]).toEqual([200, expect.stringMatching(/^[0-9a-f-]{36}$/)])
+  expect([response.status, response.headers.get('X-Request-Id')]).toEqual([
+    200,
+    expect.stringMatching(/^[0-9a-f-]{36}$/)
+  ])
 })
 
 test('malformed JSON gets the error format', async () => {
-  const response = await server.app.request('/auth/token', { method: 'POST', body: '{', headers: { 'Content-Type': 'application/json' } })
+  const response = await server.app.request('/auth/token', {
+    method: 'POST',
+    body: '{',
+    headers: { 'Content-Type': 'application/json' }
+  })
 
   expect([response.status, (await response.json()).code]).toEqual([400, 'invalid_request'])
 })
@@ -48,14 +55,19 @@ describe('the log', () => {
 
     const response = await createApp({ ...server, logger }).request('/auth/set-password?token=secret-token')
 
-    expect(JSON.parse(lines[0]!)).toMatchObject({ requestId: response.headers.get('X-Request-Id'), route: '/auth/set-password' })
+    expect(JSON.parse(lines[0]!)).toMatchObject({
+      requestId: response.headers.get('X-Request-Id'),
+      route: '/auth/set-password'
+    })
     expect(lines.join()).not.toContain('secret-token')
   })
 
   test("has a failed query's SQLSTATE, and not its parameters", async () => {
     const { lines, logger } = captureLog()
 
-    await server.database.execute(sql`insert into notes (text) values (${'private note'})`).catch((error: unknown) => logger.error({ err: error }, 'Request failed'))
+    await server.database
+      .execute(sql`insert into notes (text) values (${'private note'})`)
+      .catch((error: unknown) => logger.error({ err: error }, 'Request failed'))
 
     expect(JSON.parse(lines[0]!).err.code).toBe('23502')
     expect(lines.join()).not.toContain('private note')

@@ -14,7 +14,10 @@ async function deleteDataAfterHours(hourCount: number) {
   await deleteExpiredData(server)
 }
 
-test.each([[29, 1], [31, 0]])('after %i days %i app session is left', async (dayCount, expectedCount) => {
+test.each([
+  [29, 1],
+  [31, 0]
+])('after %i days %i app session is left', async (dayCount, expectedCount) => {
   const { user } = await startAppSession(server, await insertUser(server.database, await insertAgency(server.database)))
 
   await deleteDataAfterHours(dayCount * 24)

@@ -31,7 +31,10 @@ export function createDependencies(config: Config, { runsWorkers = false }: Opti
     database: connectDatabase(config.databaseUrl),
     jobQueue: createJobQueue(config.databaseUrl, logger, runsWorkers),
     logger,
-    mailer: createTransport(config.smtpUrl, { from: config.mailFrom }),
+    mailer: createTransport(
+      { url: config.smtpUrl, connectionTimeout: 10_000, socketTimeout: 60_000 },
+      { from: config.mailFrom }
+    ),
     mediaStore: createMediaStore(config.mediaDirectory)
   }
 }

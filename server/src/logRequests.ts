@@ -17,7 +17,7 @@ export function logRequests(logger: Logger): MiddlewareHandler {
       {
         requestId,
         method: context.req.method,
-        route: routePath(context),
+        route: routePath(context, -1),
         status: context.res.status,
         durationMilliseconds
       },

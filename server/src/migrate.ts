@@ -1,14 +1,14 @@
-import { fileURLToPath } from 'node:url'
+import { join } from 'node:path'
 import { sql } from 'drizzle-orm'
 import { readMigrationFiles } from 'drizzle-orm/migrator'
 import { drizzle } from 'drizzle-orm/node-postgres'
 import { migrate } from 'drizzle-orm/node-postgres/migrator'
 import { Client, DatabaseError } from 'pg'
+import { SERVER_DIRECTORY } from './config'
 import { installJobQueues } from './jobQueue'
 import { StartupError } from './startupError'
 
-// The same relative path holds from src/ and from the bundle in dist/.
-const MIGRATION_CONFIG = { migrationsFolder: fileURLToPath(new URL('../migrations', import.meta.url)) }
+const MIGRATION_CONFIG = { migrationsFolder: join(SERVER_DIRECTORY, 'migrations') }
 
 async function connectClient(databaseUrl: string): Promise<Client> {
   const client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 })

@@ -11,7 +11,15 @@ export function buildNote(text = 'Ask about the new clarifier.') {
 }
 
 export function buildViolation(libraryItemId: string) {
-  return { libraryItemId, severity: 'major' as const, status: 'out' as const, comment: 'Two drums open.', correctiveAction: 'Close the drums.', correctBy: '2027-02-10', photoIds: [] }
+  return {
+    libraryItemId,
+    severity: 'major' as const,
+    status: 'out' as const,
+    comment: 'Two drums open.',
+    correctiveAction: 'Close the drums.',
+    correctBy: '2027-02-10',
+    photoIds: []
+  }
 }
 
 /** `insertScenario` with a client for its inspector. */
@@ -29,6 +37,7 @@ export async function startEditScenario(server: TestServer, inspectionOverrides:
     },
     reloadInspection: async () => (await server.database.query.inspections.findFirst({ where: isScenarioInspection }))!,
     /** Edits the row directly, as someone with access to the database could. */
-    updateInspection: (changes: Partial<NewInspection>) => server.database.update(inspections).set(changes).where(isScenarioInspection)
+    updateInspection: (changes: Partial<NewInspection>) =>
+      server.database.update(inspections).set(changes).where(isScenarioInspection)
   }
 }

@@ -20,7 +20,12 @@ function postForm(url: string, fields: Record<string, string>) {
 }
 
 function signIn(credentials: { email: string; password: string }, { redirectUri = 'placard://sign-in' } = {}) {
-  const query = new URLSearchParams({ redirect_uri: redirectUri, state: 'state-1', code_challenge: CODE_CHALLENGE, code_challenge_method: 'S256' })
+  const query = new URLSearchParams({
+    redirect_uri: redirectUri,
+    state: 'state-1',
+    code_challenge: CODE_CHALLENGE,
+    code_challenge_method: 'S256'
+  })
   return postForm(`/auth/sign-in?${query}`, credentials)
 }
 
@@ -31,7 +36,13 @@ async function obtainCode() {
 }
 
 function exchangeCode(code: string | null, overrides = {}) {
-  return postJson(server, '/auth/token', { grantType: 'authorization_code', code, codeVerifier: CODE_VERIFIER, redirectUri: 'placard://sign-in', ...overrides })
+  return postJson(server, '/auth/token', {
+    grantType: 'authorization_code',
+    code,
+    codeVerifier: CODE_VERIFIER,
+    redirectUri: 'placard://sign-in',
+    ...overrides
+  })
 }
 
 describe('the sign-in page', () => {
@@ -100,13 +111,19 @@ describe('POST /auth/token with a code', () => {
     const code = await obtainCode()
     await exchangeCode(code)
 
-    expect(await (await exchangeCode(code)).json()).toEqual({ code: 'invalid_grant', message: 'code is unknown, used or expired' })
+    expect(await (await exchangeCode(code)).json()).toEqual({
+      code: 'invalid_grant',
+      message: 'code is unknown, used or expired'
+    })
   })
 
   test('refuses a wrong PKCE verifier', async () => {
     const response = await exchangeCode(await obtainCode(), { codeVerifier: 'x'.repeat(43) })
 
-    expect(await response.json()).toEqual({ code: 'invalid_grant', message: 'codeVerifier does not match code_challenge' })
+    expect(await response.json()).toEqual({
+      code: 'invalid_grant',
+      message: 'codeVerifier does not match code_challenge'
+    })
   })
 
   test('refuses another redirect URI than the one of the sign-in', async () => {
@@ -143,7 +160,9 @@ describe('the set-password page', () => {
 
     await postForm(link, { password, confirmation: password })
 
-    expect((await server.database.query.users.findFirst({ where: eq(users.id, user.id) }))?.passwordHash).toMatch(/^\$argon2id\$/)
+    expect((await server.database.query.users.findFirst({ where: eq(users.id, user.id) }))?.passwordHash).toMatch(
+      /^\$argon2id\$/
+    )
   })
 
   test('refuses a link that was used', async () => {

@@ -45,7 +45,9 @@ describe('idempotency', () => {
 
     await client.post('/outbox', item)
 
-    expect(await server.database.select().from(editRecords).where(eq(editRecords.itemId, item.id)).orderBy(editRecords.id)).toMatchObject([
+    expect(
+      await server.database.select().from(editRecords).where(eq(editRecords.itemId, item.id)).orderBy(editRecords.id)
+    ).toMatchObject([
       { outcome: 'refused', errorCode: 'inspection_cancelled' },
       { outcome: 'applied', errorCode: null }
     ])
@@ -74,7 +76,11 @@ describe('a sender who was never assigned', () => {
     const { inspection, assignmentId } = await startEditScenario(server)
     const stranger = await (await startEditScenario(server)).addColleague({ role: 'supervisor' })
 
-    const response = await stranger.client.sendEdit(inspection, 'reassign_inspection', { assignmentId, toUserId: stranger.user.id, reason: null })
+    const response = await stranger.client.sendEdit(inspection, 'reassign_inspection', {
+      assignmentId,
+      toUserId: stranger.user.id,
+      reason: null
+    })
 
     expect(response.status).toBe(403)
     expect(await response.json()).not.toHaveProperty('inspection')
@@ -101,7 +107,11 @@ describe('a sender who was never assigned', () => {
     const { inspection, assignmentId, addColleague, reloadInspection } = await startEditScenario(server)
     const supervisor = await addColleague({ role: 'supervisor' })
 
-    await supervisor.client.sendEdit(inspection, 'reassign_inspection', { assignmentId, toUserId: supervisor.user.id, reason: null })
+    await supervisor.client.sendEdit(inspection, 'reassign_inspection', {
+      assignmentId,
+      toUserId: supervisor.user.id,
+      reason: null
+    })
 
     expect((await reloadInspection()).assignedUserId).toBe(supervisor.user.id)
   })
@@ -147,7 +157,10 @@ describe('a past assignee', () => {
 
     const response = await client.sendEdit(inspection, 'start_inspection', { assignmentId, startedAt })
 
-    expect(await response.json()).toMatchObject({ code: 'assignment_changed', inspection: { status: 'assigned', assignedUserId: successor.user.id } })
+    expect(await response.json()).toMatchObject({
+      code: 'assignment_changed',
+      inspection: { status: 'assigned', assignedUserId: successor.user.id }
+    })
   })
 
   test('who is assigned again has a transition of the earlier assignment refused', async () => {
@@ -170,7 +183,10 @@ describe('POST /outbox/batch', () => {
     const { client, inspection } = await startEditScenario(server)
     const items = [1, 2].map(() => buildOutboxItem(inspection, 'save_note', buildNote(), 1))
 
-    expect(await sendBatch(client, items)).toMatchObject([{ outcome: 'applied', version: 2 }, { outcome: 'applied', version: 3 }])
+    expect(await sendBatch(client, items)).toMatchObject([
+      { outcome: 'applied', version: 2 },
+      { outcome: 'applied', version: 3 }
+    ])
   })
 
   test('stops one inspection at its first refusal and continues with another', async () => {

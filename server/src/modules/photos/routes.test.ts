@@ -33,7 +33,9 @@ describe('POST /photos', () => {
 
     await client.uploadPhoto(inspection, jpeg, { caption: 'Open drums', lat: '38.5', lon: '-121.5' })
 
-    expect((await client.downloadPage()).inspections[0]?.photos).toMatchObject([{ caption: 'Open drums', lat: 38.5, lon: -121.5 }])
+    expect((await client.downloadPage()).inspections[0]?.photos).toMatchObject([
+      { caption: 'Open drums', lat: 38.5, lon: -121.5 }
+    ])
   })
 
   test('stores one photo when its id is sent twice', async () => {
@@ -62,7 +64,9 @@ describe('POST /photos', () => {
   ])('refuses %s', async (_name, createBytes) => {
     const { client, inspection } = await startEditScenario(server)
 
-    expect(await (await client.uploadPhoto(inspection, await createBytes())).json()).toMatchObject({ code: 'invalid_photo' })
+    expect(await (await client.uploadPhoto(inspection, await createBytes())).json()).toMatchObject({
+      code: 'invalid_photo'
+    })
   })
 
   test('refuses a file over 1.5 MB with 413', async () => {
@@ -73,7 +77,12 @@ describe('POST /photos', () => {
 
   test('refuses the 51st photo', async () => {
     const { client, inspection, inspector } = await startEditScenario(server)
-    const row = { inspectionId: inspection.id, authorId: inspector.id, remoteKey: 'photos/unused.jpg', takenAt: new Date() }
+    const row = {
+      inspectionId: inspection.id,
+      authorId: inspector.id,
+      remoteKey: 'photos/unused.jpg',
+      takenAt: new Date()
+    }
     await server.database.insert(photos).values(Array.from({ length: 50 }, () => row))
 
     expect(await (await client.uploadPhoto(inspection, jpeg)).json()).toMatchObject({ code: 'photo_limit_reached' })
@@ -90,10 +99,16 @@ describe('GET /photos/{id}', () => {
   test('serves a thumbnail of at most 480 px', async () => {
     const { client, photoId } = await startPhotoScenario()
 
-    expect(await readImageMetadata(await client.get(`/photos/${photoId}/thumbnail`))).toMatchObject({ width: 480, height: 360 })
+    expect(await readImageMetadata(await client.get(`/photos/${photoId}/thumbnail`))).toMatchObject({
+      width: 480,
+      height: 360
+    })
   })
 
-  test.each([['supervisor', 200], ['inspector', 404]] as const)('answers another %s of the agency with %i', async (role, expectedStatus) => {
+  test.each([
+    ['supervisor', 200],
+    ['inspector', 404]
+  ] as const)('answers another %s of the agency with %i', async (role, expectedStatus) => {
     const { photoId, addColleague } = await startPhotoScenario()
 
     expect((await (await addColleague({ role })).client.get(`/photos/${photoId}`)).status).toBe(expectedStatus)

@@ -4,12 +4,15 @@ import { setUpTestServer } from '../../../test/setUpTestServer'
 
 const server = await setUpTestServer()
 
-test.each(['plating foundry', 'metal finishing', '10482213'])("GET /sites finds only the agency's own site for %j", async query => {
-  const { client, site } = await startEditScenario(server)
-  await startEditScenario(server)
+test.each(['plating foundry', 'metal finishing', '10482213'])(
+  "GET /sites finds only the agency's own site for %j",
+  async query => {
+    const { client, site } = await startEditScenario(server)
+    await startEditScenario(server)
 
-  expect(await (await client.get(`/sites?q=${query}`)).json()).toMatchObject([{ id: site.id }])
-})
+    expect(await (await client.get(`/sites?q=${query}`)).json()).toMatchObject([{ id: site.id }])
+  }
+)
 
 test('GET /sites reads % as text', async () => {
   const { client } = await startEditScenario(server)

@@ -76,11 +76,9 @@ export const SiteSchema = z
     parcel: z.union([ParcelSchema, z.null()]),
     ownerContact: z.union([ContactSchema, z.null()]),
     fieldValues: z.array(FieldValueRecordSchema),
-    history: z
-      .array(PastInspectionSchema)
-      .openapi({
-        description: 'Submitted inspections, newest first: the last 10 of each type, and any with an open violation'
-      })
+    history: z.array(PastInspectionSchema).openapi({
+      description: 'Submitted inspections, newest first: the last 10 of each type, and any with an open violation'
+    })
   })
   .openapi('Site')
 

@@ -25,17 +25,26 @@ describe('the scope', () => {
   test("leaves out a colleague's inspection", async () => {
     const { addColleague } = await startEditScenario(server)
 
-    expect(await (await addColleague()).client.downloadPage()).toMatchObject({ inspections: [], sites: [], inspectionIds: [] })
+    expect(await (await addColleague()).client.downloadPage()).toMatchObject({
+      inspections: [],
+      sites: [],
+      inspectionIds: []
+    })
   })
 
   test("of a supervisor is their own agency's inspections", async () => {
     const { inspection, addColleague } = await startEditScenario(server)
     await startEditScenario(server)
 
-    expect((await (await addColleague({ role: 'supervisor' })).client.downloadPage()).inspectionIds).toEqual([inspection.id])
+    expect((await (await addColleague({ role: 'supervisor' })).client.downloadPage()).inspectionIds).toEqual([
+      inspection.id
+    ])
   })
 
-  test.each([['2027-02-03T18:00:00Z', 1], ['2027-02-03T18:10:00Z', 0]])('at %s holds %i inspection submitted on January 4', async (now, expectedCount) => {
+  test.each([
+    ['2027-02-03T18:00:00Z', 1],
+    ['2027-02-03T18:10:00Z', 0]
+  ])('at %s holds %i inspection submitted on January 4', async (now, expectedCount) => {
     server.setTime(new Date(now))
     const { client } = await startEditScenario(server, describeSubmission('2027-01-04'))
 
@@ -85,7 +94,11 @@ describe('a download since a cursor', () => {
     const { user } = await addColleague({ displayName: 'Linh Tran' })
     const cursor = await waitForSettledCursor(client)
 
-    await insertInspection(server.database, agency, { ...references, assignedUserId: user.id, ...describeSubmission('2026-03-04') })
+    await insertInspection(server.database, agency, {
+      ...references,
+      assignedUserId: user.id,
+      ...describeSubmission('2026-03-04')
+    })
 
     expect((await client.downloadPage(cursor)).sites).toMatchObject([{ history: [{ inspectorName: 'Linh Tran' }] }])
   })
@@ -111,13 +124,18 @@ describe('a download since a cursor', () => {
   test('has the unchanged site, parcel and history of a new inspection', async () => {
     const { client, agency, site, references } = await startEditScenario(server, describeSubmission('2025-03-04'))
     const geometry = sql`ST_Multi(ST_MakeEnvelope(-121.5, 38.5, -121.4, 38.6, 4326))`
-    const [parcel] = await server.database.insert(parcels).values({ agencyId: agency.id, apn: '012-340-07', geometry }).returning()
+    const [parcel] = await server.database
+      .insert(parcels)
+      .values({ agencyId: agency.id, apn: '012-340-07', geometry })
+      .returning()
     await server.database.update(sites).set({ parcelId: parcel!.id }).where(eq(sites.id, site.id))
     const cursor = await waitForSettledCursor(client)
 
     await insertInspection(server.database, agency, references)
 
-    expect((await client.downloadPage(cursor)).sites).toMatchObject([{ parcel: { apn: '012-340-07' }, history: [{ inspectedOn: '2025-03-04' }] }])
+    expect((await client.downloadPage(cursor)).sites).toMatchObject([
+      { parcel: { apn: '012-340-07' }, history: [{ inspectedOn: '2025-03-04' }] }
+    ])
   })
 
   test.each(['garbage', 'e30'])('is a full download for the unreadable cursor %s', async cursor => {
@@ -129,23 +147,35 @@ describe('a download since a cursor', () => {
 
 test('a site history holds the last 10 inspections and an older one with an open violation', async () => {
   const { client, agency, references, libraryItem } = await startEditScenario(server)
-  const insertYear = (year: number) => insertInspection(server.database, agency, { ...references, ...describeSubmission(`${year}-03-04`) })
+  const insertYear = (year: number) =>
+    insertInspection(server.database, agency, { ...references, ...describeSubmission(`${year}-03-04`) })
   await insertViolation(server.database, await insertYear(2010), libraryItem)
   for (let year = 2011; year <= 2021; year++) await insertYear(year)
 
-  const { sites: [site] } = await client.downloadPage()
+  const {
+    sites: [site]
+  } = await client.downloadPage()
 
-  expect(site?.history.map(past => Number(past.inspectedOn.slice(0, 4)))).toEqual([2021, 2020, 2019, 2018, 2017, 2016, 2015, 2014, 2013, 2012, 2010])
+  expect(site?.history.map(past => Number(past.inspectedOn.slice(0, 4)))).toEqual([
+    2021, 2020, 2019, 2018, 2017, 2016, 2015, 2014, 2013, 2012, 2010
+  ])
 })
 
 test('501 inspections arrive in two pages that carry the totals', async () => {
   const { client, agency, references } = await startEditScenario(server)
-  const newInspections = Array.from({ length: 500 }, () => ({ ...references, agencyId: agency.id, scheduledDate: '2027-01-11' }))
+  const newInspections = Array.from({ length: 500 }, () => ({
+    ...references,
+    agencyId: agency.id,
+    scheduledDate: '2027-01-11'
+  }))
   await server.database.transaction(transaction => createInspections(transaction, newInspections, 'schedule'))
 
   const first = await client.downloadPage()
   const second = await client.downloadPage(first.cursor)
 
   const totals = { siteCount: 1, inspectionCount: 501, libraryItemCount: 1 }
-  expect([first, second].map(page => [page.inspections.length, page.hasMore, page.totals])).toEqual([[500, true, totals], [1, false, totals]])
+  expect([first, second].map(page => [page.inspections.length, page.hasMore, page.totals])).toEqual([
+    [500, true, totals],
+    [1, false, totals]
+  ])
 })

@@ -19,7 +19,10 @@ describe('save_note', () => {
 
     const response = await client.sendEdit(inspection, 'save_note', buildNote('x'.repeat(4001)))
 
-    expect(await response.json()).toMatchObject({ code: 'invalid_request', message: expect.stringContaining('payload.text') })
+    expect(await response.json()).toMatchObject({
+      code: 'invalid_request',
+      message: expect.stringContaining('payload.text')
+    })
   })
 
   test('keeps a note that holds characters PostgreSQL cannot store', async () => {
@@ -57,7 +60,10 @@ describe('save_violation', () => {
     const id = randomUUID()
     await client.uploadPhoto(inspection, await createJpeg(), { id })
 
-    await client.sendEdit(inspection, 'save_violation', { ...buildViolation(libraryItem.id), photoIds: [randomUUID(), id] })
+    await client.sendEdit(inspection, 'save_violation', {
+      ...buildViolation(libraryItem.id),
+      photoIds: [randomUUID(), id]
+    })
 
     expect((await downloadInspection(client)).violations).toMatchObject([{ photoIds: [id] }])
   })
@@ -76,7 +82,11 @@ test("delete_violation deletes the violation's field values", async () => {
   const { client, agency, inspection, libraryItem } = await startEditScenario(server)
   const definition = await insertFieldDefinition(server.database, agency, { key: 'location', entity: 'violation' })
   await client.sendEdit(inspection, 'save_violation', buildViolation(libraryItem.id))
-  await client.sendEdit(inspection, 'set_field_value', { defId: definition.id, recordId: `${inspection.id}:${libraryItem.id}`, value: 'Line 2' })
+  await client.sendEdit(inspection, 'set_field_value', {
+    defId: definition.id,
+    recordId: `${inspection.id}:${libraryItem.id}`,
+    value: 'Line 2'
+  })
 
   await client.sendEdit(inspection, 'delete_violation', { libraryItemId: libraryItem.id })
 
@@ -84,30 +94,53 @@ test("delete_violation deletes the violation's field values", async () => {
 })
 
 describe('set_field_value', () => {
-  test.each([['text', '12'], ['text', 'true'], ['number', 0], ['bool', false], ['text', null]] as const)('a %s field returns %j as it was sent', async (type, value) => {
+  test.each([
+    ['text', '12'],
+    ['text', 'true'],
+    ['number', 0],
+    ['bool', false],
+    ['text', null]
+  ] as const)('a %s field returns %j as it was sent', async (type, value) => {
     const { client, agency, inspection } = await startEditScenario(server)
     const definition = await insertFieldDefinition(server.database, agency, { key: 'field', type })
 
     await client.sendEdit(inspection, 'set_field_value', { defId: definition.id, recordId: inspection.id, value })
 
-    expect((await downloadInspection(client)).fieldValues).toEqual([{ defId: definition.id, recordId: inspection.id, value }])
+    expect((await downloadInspection(client)).fieldValues).toEqual([
+      { defId: definition.id, recordId: inspection.id, value }
+    ])
   })
 
   test('refuses text in a number field', async () => {
     const { client, agency, inspection } = await startEditScenario(server)
     const definition = await insertFieldDefinition(server.database, agency, { key: 'drums', type: 'number' })
 
-    const response = await client.sendEdit(inspection, 'set_field_value', { defId: definition.id, recordId: inspection.id, value: 'many' })
+    const response = await client.sendEdit(inspection, 'set_field_value', {
+      defId: definition.id,
+      recordId: inspection.id,
+      value: 'many'
+    })
 
     expect(await response.json()).toMatchObject({ code: 'invalid_field_value' })
   })
 
   test('accepts a choice that the back office removed meanwhile', async () => {
     const { client, agency, inspection } = await startEditScenario(server)
-    const definition = await insertFieldDefinition(server.database, agency, { key: 'size', type: 'choice', choices: ['Small', 'Large'] })
-    await server.database.update(fieldDefinitions).set({ choices: ['Large'] }).where(eq(fieldDefinitions.id, definition.id))
+    const definition = await insertFieldDefinition(server.database, agency, {
+      key: 'size',
+      type: 'choice',
+      choices: ['Small', 'Large']
+    })
+    await server.database
+      .update(fieldDefinitions)
+      .set({ choices: ['Large'] })
+      .where(eq(fieldDefinitions.id, definition.id))
 
-    const response = await client.sendEdit(inspection, 'set_field_value', { defId: definition.id, recordId: inspection.id, value: 'Small' })
+    const response = await client.sendEdit(inspection, 'set_field_value', {
+      defId: definition.id,
+      recordId: inspection.id,
+      value: 'Small'
+    })
 
     expect(response.status).toBe(200)
   })
@@ -116,7 +149,11 @@ describe('set_field_value', () => {
     const { client, agency, inspection, site } = await startEditScenario(server)
     const definition = await insertFieldDefinition(server.database, agency, { key: 'permit', entity: 'site' })
 
-    const response = await client.sendEdit(inspection, 'set_field_value', { defId: definition.id, recordId: site.id, value: 'P-1' })
+    const response = await client.sendEdit(inspection, 'set_field_value', {
+      defId: definition.id,
+      recordId: site.id,
+      value: 'P-1'
+    })
 
     expect(response.status).toBe(422)
   })
@@ -125,7 +162,13 @@ describe('set_field_value', () => {
 describe('a signature', () => {
   async function startSignedScenario() {
     const scenario = await startEditScenario(server, { status: 'completed' })
-    await scenario.client.sendEdit(scenario.inspection, 'save_signature', { outcome: 'signed', signerName: 'Ruth Calloway', signerTitle: 'Owner', path: 'M10 10L90 40', signedAt: '2027-01-11T18:00:00.000Z' })
+    await scenario.client.sendEdit(scenario.inspection, 'save_signature', {
+      outcome: 'signed',
+      signerName: 'Ruth Calloway',
+      signerTitle: 'Owner',
+      path: 'M10 10L90 40',
+      signedAt: '2027-01-11T18:00:00.000Z'
+    })
     return scenario
   }
 

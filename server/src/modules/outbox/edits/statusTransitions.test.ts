@@ -44,7 +44,10 @@ describe('complete_inspection', () => {
 
     const response = await client.sendEdit(inspection, 'complete_inspection', { assignmentId, completedAt: instant })
 
-    expect(await response.json()).toMatchObject({ code: 'inspection_incomplete', message: `Missing: person_in_charge of ${inspection.id}` })
+    expect(await response.json()).toMatchObject({
+      code: 'inspection_incomplete',
+      message: `Missing: person_in_charge of ${inspection.id}`
+    })
   })
 
   test('is refused while a violation that is Out has no corrective action', async () => {
@@ -59,21 +62,37 @@ describe('complete_inspection', () => {
 
 describe('reassign_inspection', () => {
   test('gives the target the inspection in its status, with the sender and the reason', async () => {
-    const { client, inspection, inspector, assignmentId, addColleague } = await startEditScenario(server, { status: 'in_progress' })
+    const { client, inspection, inspector, assignmentId, addColleague } = await startEditScenario(server, {
+      status: 'in_progress'
+    })
     const target = await addColleague()
 
-    await client.sendEdit(inspection, 'reassign_inspection', { assignmentId, toUserId: target.user.id, reason: 'Called to a spill.' })
+    await client.sendEdit(inspection, 'reassign_inspection', {
+      assignmentId,
+      toUserId: target.user.id,
+      reason: 'Called to a spill.'
+    })
 
     expect((await target.client.downloadPage()).inspections).toMatchObject([
-      { status: 'in_progress', assignments: [{ fromUserId: null }, { fromUserId: inspector.id, reason: 'Called to a spill.' }] }
+      {
+        status: 'in_progress',
+        assignments: [{ fromUserId: null }, { fromUserId: inspector.id, reason: 'Called to a spill.' }]
+      }
     ])
   })
 
-  test.each([['inactive', { active: false }], ['an administrator', { role: 'administrator' as const }]])('is refused when the target is %s', async (_name, overrides) => {
+  test.each([
+    ['inactive', { active: false }],
+    ['an administrator', { role: 'administrator' as const }]
+  ])('is refused when the target is %s', async (_name, overrides) => {
     const { client, inspection, assignmentId, addColleague } = await startEditScenario(server)
     const target = await addColleague(overrides)
 
-    const response = await client.sendEdit(inspection, 'reassign_inspection', { assignmentId, toUserId: target.user.id, reason: null })
+    const response = await client.sendEdit(inspection, 'reassign_inspection', {
+      assignmentId,
+      toUserId: target.user.id,
+      reason: null
+    })
 
     expect(await response.json()).toMatchObject({ code: 'invalid_assignee' })
   })
@@ -82,7 +101,11 @@ describe('reassign_inspection', () => {
     const { client, inspection, assignmentId } = await startEditScenario(server)
     const { inspector } = await startEditScenario(server)
 
-    const response = await client.sendEdit(inspection, 'reassign_inspection', { assignmentId, toUserId: inspector.id, reason: null })
+    const response = await client.sendEdit(inspection, 'reassign_inspection', {
+      assignmentId,
+      toUserId: inspector.id,
+      reason: null
+    })
 
     expect(await response.json()).toMatchObject({ code: 'invalid_assignee' })
   })
@@ -91,7 +114,11 @@ describe('reassign_inspection', () => {
     const { client, inspection, assignmentId, addColleague } = await startEditScenario(server, { status: 'completed' })
     const target = await addColleague()
 
-    const response = await client.sendEdit(inspection, 'reassign_inspection', { assignmentId, toUserId: target.user.id, reason: null })
+    const response = await client.sendEdit(inspection, 'reassign_inspection', {
+      assignmentId,
+      toUserId: target.user.id,
+      reason: null
+    })
 
     expect(await response.json()).toMatchObject({ code: 'invalid_transition' })
   })
@@ -99,7 +126,12 @@ describe('reassign_inspection', () => {
 
 describe('create_inspection', () => {
   function buildCreation(siteId: string, typeId: string, id: string = randomUUID()) {
-    return buildOutboxItem({ id }, 'create_inspection', { assignmentId: randomUUID(), siteId, typeId, purpose: 'complaint', scheduledDate: '2027-01-11' }, 0)
+    return buildOutboxItem(
+      { id },
+      'create_inspection',
+      { assignmentId: randomUUID(), siteId, typeId, purpose: 'complaint', scheduledDate: '2027-01-11' },
+      0
+    )
   }
 
   test('creates one inspection for the sender, also when replayed', async () => {
@@ -110,7 +142,9 @@ describe('create_inspection', () => {
     const response = await client.post('/outbox', item)
 
     expect(await response.json()).toEqual({ version: 1 })
-    expect(await server.database.select().from(inspections).where(eq(inspections.id, item.inspectionId))).toMatchObject([{ assignedUserId: inspector.id, purpose: 'complaint' }])
+    expect(await server.database.select().from(inspections).where(eq(inspections.id, item.inspectionId))).toMatchObject(
+      [{ assignedUserId: inspector.id, purpose: 'complaint' }]
+    )
   })
 
   test("is refused at another agency's site", async () => {

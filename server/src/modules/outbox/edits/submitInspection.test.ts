@@ -1,7 +1,12 @@
 import { eq } from 'drizzle-orm'
 import { describe, expect, test } from 'vitest'
 import { buildViolation, startEditScenario } from '../../../../test/editScenario'
-import { describeSubmission, insertFieldDefinition, insertInspection, insertViolation } from '../../../../test/factories'
+import {
+  describeSubmission,
+  insertFieldDefinition,
+  insertInspection,
+  insertViolation
+} from '../../../../test/factories'
 import { setUpTestServer } from '../../../../test/setUpTestServer'
 import { inspections, notifications, violations } from '../../../database/schema'
 
@@ -13,9 +18,13 @@ async function startCompletedScenario() {
   const { client, agency, inspection, libraryItem, assignmentId, references } = scenario
   return {
     ...scenario,
-    submitInspection: (payload: { score?: number; followUpDate?: string } = {}) => client.sendEdit(inspection, 'submit_inspection', { assignmentId, score: null, followUpDate: null, ...payload }),
+    submitInspection: (payload: { score?: number; followUpDate?: string } = {}) =>
+      client.sendEdit(inspection, 'submit_inspection', { assignmentId, score: null, followUpDate: null, ...payload }),
     insertEarlierViolation: async (inspectedOn: string) => {
-      const earlier = await insertInspection(server.database, agency, { ...references, ...describeSubmission(inspectedOn) })
+      const earlier = await insertInspection(server.database, agency, {
+        ...references,
+        ...describeSubmission(inspectedOn)
+      })
       return insertViolation(server.database, earlier, libraryItem)
     }
   }
@@ -44,7 +53,10 @@ describe('the score', () => {
   test("refuses the submission when it differs from the phone's", async () => {
     const { submitInspection } = await startScoredScenario()
 
-    expect(await (await submitInspection({ score: 100 })).json()).toMatchObject({ code: 'score_mismatch', inspection: { status: 'completed' } })
+    expect(await (await submitInspection({ score: 100 })).json()).toMatchObject({
+      code: 'score_mismatch',
+      inspection: { status: 'completed' }
+    })
   })
 })
 
@@ -76,7 +88,9 @@ test('a follow-up date assigns a follow-up to the same inspector', async () => {
 
   await submitInspection({ followUpDate: '2027-02-10' })
 
-  expect(await server.database.select().from(inspections).where(eq(inspections.followUpOfId, inspection.id))).toMatchObject([
+  expect(
+    await server.database.select().from(inspections).where(eq(inspections.followUpOfId, inspection.id))
+  ).toMatchObject([
     { purpose: 'follow_up', status: 'assigned', scheduledDate: '2027-02-10', assignedUserId: inspector.id }
   ])
 })
@@ -115,7 +129,10 @@ describe('earlier violations', () => {
   test('citing the item again as corrected on site closes the earlier violation', async () => {
     const { client, inspection, libraryItem, insertEarlierViolation, submitInspection } = await startCompletedScenario()
     const violation = await insertEarlierViolation('2026-03-04')
-    await client.sendEdit(inspection, 'save_violation', { ...buildViolation(libraryItem.id), status: 'corrected_on_site' })
+    await client.sendEdit(inspection, 'save_violation', {
+      ...buildViolation(libraryItem.id),
+      status: 'corrected_on_site'
+    })
 
     await submitInspection()
 
@@ -126,7 +143,10 @@ describe('earlier violations', () => {
     const { client, inspection } = await startCompletedScenario()
     const violation = await (await startCompletedScenario()).insertEarlierViolation('2026-03-04')
 
-    const response = await client.sendEdit(inspection, 'save_correction', { violationId: violation.id, correctedOn: '2027-01-04' })
+    const response = await client.sendEdit(inspection, 'save_correction', {
+      violationId: violation.id,
+      correctedOn: '2027-01-04'
+    })
 
     expect(await response.json()).toMatchObject({ code: 'invalid_correction' })
   })
