@@ -3,6 +3,7 @@ import { reportFailure } from './commandLine'
 import { loadConfig, loadEnvironmentFile } from './config'
 import { migrateDatabase } from './migrate'
 import { createAgencyCommand } from './modules/agencies/createAgencyCommand'
+import { exportCommand } from './modules/exports/exportCommand'
 import { createUserCommand } from './modules/users/createUserCommand'
 
 const migrateCommand = new Command('migrate').description('create or upgrade the database tables').action(async () => {
@@ -15,5 +16,6 @@ await new Command('placard')
   .addCommand(migrateCommand)
   .addCommand(createAgencyCommand)
   .addCommand(createUserCommand)
+  .addCommand(exportCommand)
   .parseAsync()
   .catch(reportFailure)

@@ -7,6 +7,8 @@ import { ApiError } from './errors'
 import { handleError } from './handleError'
 import { logRequests } from './logRequests'
 import { createAssetRoutes } from './web/assets'
+import { createOwnerReportRoutes } from './web/ownerReport/ownerReportRoutes'
+import { createPortalRoutes } from './web/portal/portalRoutes'
 import { createSetPasswordRoutes } from './web/signIn/setPasswordRoutes'
 import { createSignInRoutes } from './web/signIn/signInRoutes'
 
@@ -24,6 +26,8 @@ export function createApp(dependencies: Dependencies): Hono {
   app.route('/assets', createAssetRoutes())
   app.route('/auth/sign-in', createSignInRoutes(dependencies))
   app.route('/auth/set-password', createSetPasswordRoutes(dependencies))
+  app.route('/portal', createPortalRoutes(dependencies))
+  app.route('/reports', createOwnerReportRoutes(dependencies))
 
   app.onError((error, context) => handleError(logger, error, context))
   app.notFound(context =>

@@ -9,6 +9,7 @@ function convertToApiError(error: Error): ApiError {
   if (error instanceof ApiError) return error
   if (error instanceof HTTPException && error.status === 403)
     return new ApiError('forbidden', 'The request came from another origin')
+  if (error instanceof HTTPException && error.status === 404) return new ApiError('not_found', 'No such record')
   if (error instanceof HTTPException && error.status === 413)
     return new ApiError('payload_too_large', 'The request body is too large')
   if (error instanceof HTTPException && error.status < 500) return new ApiError('invalid_request', error.message)
