@@ -18,12 +18,15 @@ function getMap(page: Page): Locator {
   return page.getByTestId('map')
 }
 
-/** Waits until the map has stopped moving and has drawn all its data. */
-export async function waitForMapIdle(page: Page): Promise<void> {
+/** Waits until the map has stopped moving and has drawn all its data. A site's small map is the `static-map`. */
+export async function waitForMapIdle(page: Page, testId: 'map' | 'static-map' = 'map'): Promise<void> {
   await expect
-    .poll(() => getMap(page).evaluate(({ maplibreMap: map }: MapContainer) => map?.loaded() && !map.isMoving()), {
-      timeout: 20_000
-    })
+    .poll(
+      () => page.getByTestId(testId).evaluate(({ maplibreMap: map }: MapContainer) => map?.loaded() && !map.isMoving()),
+      {
+        timeout: 20_000
+      }
+    )
     .toBe(true)
 }
 
@@ -84,4 +87,9 @@ export async function getMapCenter(page: Page): Promise<number[] | undefined> {
   await waitForMapIdle(page)
 
   return getMap(page).evaluate(({ maplibreMap: map }: MapContainer) => map?.getCenter().toArray())
+}
+
+export async function openMapTab(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Map' }).click()
+  await waitForMapIdle(page)
 }

@@ -1,0 +1,16 @@
+import { TurboModuleRegistry } from 'react-native'
+
+/** The native side of MapLibre. Its JavaScript side runs unchanged, so it converts and checks every layer. */
+export const mockMapLibre = {
+  getClusterExpansionZoom: jest.fn(async () => 14),
+  getViewState: jest.fn(async () => ({ bounds: [-122, 38, -121, 39], zoom: 9 })),
+  setStop: jest.fn(),
+  onLog: () => ({ remove: () => undefined })
+}
+
+const getModule = TurboModuleRegistry.getEnforcing
+
+jest
+  .spyOn(TurboModuleRegistry, 'getEnforcing')
+  .mockImplementation(name => (name.startsWith('MLRN') ? mockMapLibre : getModule(name)))
+jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1)
