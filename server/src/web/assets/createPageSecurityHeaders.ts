@@ -1,17 +1,20 @@
 import type { MiddlewareHandler } from 'hono'
 import { secureHeaders } from 'hono/secure-headers'
 
-/**
- * Security headers for HTML pages. The content security policy refuses inline scripts and styles, `style` attributes
- * included. Browsers also apply `form-action` to the redirect after a post, so a form that redirects to another origin
- * lists it in `formActionSources`, such as `placard:` or `http://localhost:8082`.
- */
-export function createPageSecurityHeaders(options: { formActionSources?: string[] } = {}): MiddlewareHandler {
-  const { formActionSources = [] } = options
+type PageSecurityOptions = {
+  /** Origins that a form redirects to, such as `placard:`. Browsers apply `form-action` to that redirect too. */
+  formActionSources?: string[]
+  allowsInlineStyles?: boolean
+}
+
+/** Security headers for HTML pages. By default the policy refuses inline scripts, styles and `style` attributes. */
+export function createPageSecurityHeaders(options: PageSecurityOptions = {}): MiddlewareHandler {
+  const { formActionSources = [], allowsInlineStyles } = options
   return secureHeaders({
     contentSecurityPolicy: {
       defaultSrc: ["'self'"],
       imgSrc: ["'self'", 'data:'],
+      styleSrc: allowsInlineStyles ? ["'self'", "'unsafe-inline'"] : ["'self'"],
       objectSrc: ["'none'"],
       baseUri: ["'none'"],
       frameAncestors: ["'none'"],

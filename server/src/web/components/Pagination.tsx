@@ -3,14 +3,21 @@ import { LinkButton } from './Button'
 import { formatNumber } from './formatting'
 import { type Page, PAGE_SIZE } from './paging'
 
-function getPageHref(url: string, pageNumber: number): string {
+function getPageHref(url: string, pageNumber: number, fragment: string): string {
   const { searchParams } = new URL(url)
   searchParams.set('page', String(pageNumber))
-  return `?${searchParams.toString()}`
+  return `?${searchParams.toString()}${fragment}`
 }
 
-/** `url` is the request's URL. Its other query parameters are kept in the links. */
-export function Pagination({ url, page }: { url: string; page: Page<unknown> }): JSX.Element | null {
+type PaginationProps = {
+  /** The request's URL. Its other query parameters are kept in the links. */
+  url: string
+  page: Page<unknown>
+  /** Appended to the links, such as `#audit-trail`, when the list is not at the top of its page. */
+  fragment?: string
+}
+
+export function Pagination({ url, page, fragment = '' }: PaginationProps): JSX.Element | null {
   const { pageNumber, hasNextPage, rows } = page
   if (pageNumber === 1 && !hasNextPage) return null
   const offset = (pageNumber - 1) * PAGE_SIZE
@@ -21,12 +28,12 @@ export function Pagination({ url, page }: { url: string; page: Page<unknown> }):
       </span>
       <div class="row">
         {pageNumber > 1 && (
-          <LinkButton href={getPageHref(url, pageNumber - 1)} rel="prev">
+          <LinkButton href={getPageHref(url, pageNumber - 1, fragment)} rel="prev">
             Previous
           </LinkButton>
         )}
         {hasNextPage && (
-          <LinkButton href={getPageHref(url, pageNumber + 1)} rel="next">
+          <LinkButton href={getPageHref(url, pageNumber + 1, fragment)} rel="next">
             Next
           </LinkButton>
         )}

@@ -1,0 +1,35 @@
+import { canReassign } from '@placard/core'
+import { and, eq } from 'drizzle-orm'
+import type { Database } from '../../../database/connection'
+import { inspections, schedules, type User } from '../../../database/schema'
+import { reassignInspection } from '../../../modules/inspections/changeInspection'
+import { isOpenInspection } from '../../../modules/inspections/conditions'
+
+/** Moves all schedules of `fromUser`, and each open inspection that can be reassigned, to an inspector of the agency. */
+export function transferWork(
+  database: Database,
+  fromUser: User,
+  toUserId: string
+): Promise<{ scheduleCount: number; inspectionCount: number }> {
+  return database.transaction(async transaction => {
+    const { rowCount } = await transaction
+      .update(schedules)
+      .set({ assignedUserId: toUserId })
+      .where(and(eq(schedules.agencyId, fromUser.agencyId), eq(schedules.assignedUserId, fromUser.id)))
+    const openInspections = await transaction
+      .select()
+      .from(inspections)
+      .where(
+        and(eq(inspections.agencyId, fromUser.agencyId), eq(inspections.assignedUserId, fromUser.id), isOpenInspection)
+      )
+      .for('no key update')
+    const movableInspections = openInspections.filter(inspection => canReassign(inspection.status))
+    for (const inspection of movableInspections) {
+      await reassignInspection(transaction, inspection, {
+        toUserId,
+        reason: `Taking over from ${fromUser.displayName}`
+      })
+    }
+    return { scheduleCount: rowCount ?? 0, inspectionCount: movableInspections.length }
+  })
+}
