@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest'
+import { checkCersExport } from '../../server/src/modules/exports/checkCersExport'
 import { readBasemapArchive } from '../../server/src/modules/geo/readBasemapArchive'
 import { createApiClient } from '../../server/test/apiClient'
 import { insertAgency } from '../../server/test/factories'
@@ -75,8 +76,19 @@ describe('seedAlderCounty on an empty database', () => {
     expect(rows).toEqual([])
   })
 
-  it('leaves no notification to send', async () => {
-    expect(await selectRows('select distinct sent_at is not null from notifications')).toEqual([[true]])
+  it('marks every notification sent except one that was rejected', async () => {
+    expect(await selectRows('select last_error from notifications where sent_at is null')).toEqual([
+      ['Address rejected']
+    ])
+  })
+
+  it('creates a history that exports to CERS with no problem', async () => {
+    const agency = getFirstRow(await server.database.query.agencies.findMany())
+
+    const check = await checkCersExport(server.database, { agencyId: agency.id, from: '2026-01-11', to: '2027-01-11' })
+
+    expect(check.inspectionCount).toBeGreaterThan(40)
+    expect(check.problems).toEqual([])
   })
 
   it('imports a basemap whose header has the bounds of the county', async () => {

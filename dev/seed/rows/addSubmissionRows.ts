@@ -121,7 +121,9 @@ function addOwnerRows(
     recipientContactId: getId('contact', visit.siteName),
     channel: 'email',
     attemptCount: 1,
-    sentAt: submittedAt,
+    lastAttemptAt: submittedAt,
+    lastError: visit.emailError,
+    sentAt: visit.emailError ? null : submittedAt,
     createdAt: submittedAt
   })
 }

@@ -120,6 +120,7 @@ export const SCRIPTED_VISITS: Visit[] = [
       { code: 'HW-161', status: 'out' }
     ]
   }),
+  assignVisit('Levee Burger', 'retailFood', -4, { status: 'submitted', emailError: 'Address rejected' }),
 
   assignVisit('Northgate Fuel', 'undergroundTank', -3),
   assignVisit('Bridge Street Gas', 'undergroundTank', 0),

@@ -28,6 +28,8 @@ export type Visit = {
   photos?: { minuteOffset: number; scene: SceneName; caption: string; code?: string }[]
   /** Defaults to generated values once the inspection is completed. */
   fieldValues?: Record<string, FieldValue>
+  /** Leaves the owner's email undelivered, with this error. */
+  emailError?: string
   /** Hands the inspection over from the site's usual inspector. */
   reassignment?: { to: UserKey; reason: string }
 }
