@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { execFileSync } from 'node:child_process'
-import { cpSync, globSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
+import { cpSync, globSync, mkdirSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 
@@ -22,10 +22,14 @@ const EXPECTED_IOS_USAGE_KEYS = [
   'NSPhotoLibraryUsageDescription'
 ]
 
+// Metro caches the inlined EXPO_PUBLIC_API_URL, so this check must not share its cache with a real build.
+const CACHE_DIRECTORY = path.join(tmpdir(), 'placard-check-native-cache')
+
 function runExpo(directory: string, args: string[]): void {
+  mkdirSync(CACHE_DIRECTORY, { recursive: true })
   execFileSync('npx', ['expo', ...args], {
     cwd: directory,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: 'https://placard.example' },
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', TMPDIR: CACHE_DIRECTORY },
     encoding: 'utf8'
   })
 }

@@ -1,26 +1,12 @@
 import { existsSync } from 'node:fs'
 import path from 'node:path'
 
-import { SERVER_DIRECTORY } from './paths'
-
-const NODE_MAJOR_VERSION = 24
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome']
 
 /** Ends a script with one line that says what to do, instead of a stack trace. */
 export function exitWithMessage(message: string): never {
   console.error(message)
   process.exit(1)
-}
-
-export function checkNodeAndServerPackages(): void {
-  if (Number.parseInt(process.versions.node) !== NODE_MAJOR_VERSION) {
-    exitWithMessage(
-      `Placard needs Node ${NODE_MAJOR_VERSION}, and this is ${process.version}. Switch to it, then run "npm ci" again.`
-    )
-  }
-  if (!existsSync(path.join(SERVER_DIRECTORY, 'node_modules'))) {
-    exitWithMessage('The server\'s packages are missing. Run "npm ci --prefix server".')
-  }
 }
 
 export function findChromium(): string {

@@ -12,7 +12,10 @@ export const demoTest = test.extend({
     async ({}, provide) => {
       const backend = await startBackend()
       try {
-        await promisify(execFile)('npm', ['run', 'seed'], { cwd: REPOSITORY_ROOT, env: backend.environment })
+        await promisify(execFile)('npx', ['tsx', '--tsconfig', 'dev/tsconfig.json', 'dev/seed/main.ts'], {
+          cwd: REPOSITORY_ROOT,
+          env: backend.environment
+        })
         await provide(backend)
       } finally {
         await backend.stop()

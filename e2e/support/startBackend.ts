@@ -8,12 +8,12 @@ import path from 'node:path'
 import { expect } from '@playwright/test'
 import sirv from 'sirv'
 
+import { findFreePort } from '../../dev/scripts/addresses'
 import { PREVIEW_EXPORT_DIRECTORY, SERVER_DIRECTORY } from '../../dev/scripts/paths'
 import { getServerEnvironment } from '../../dev/scripts/serverEnvironment'
 import { connectDatabase, type Database } from '../../server/src/database/connection'
 import { startSmtpInbox, type SmtpInbox } from '../../server/test/smtpInbox'
 import { createTestDatabase } from '../../server/test/testDatabase'
-import { findFreePort } from './findFreePort'
 
 export type Backend = {
   serverUrl: string
