@@ -30,20 +30,38 @@ async function startMockBackend(): Promise<Backend> {
 async function signIn({ request, email }: Backend) {
   const codeVerifier = 'v'.repeat(43)
   const redirectUri = 'placard://sign-in'
-  const query = new URLSearchParams({ redirect_uri: redirectUri, state: 'state', code_challenge: hash('sha256', codeVerifier, 'base64url'), code_challenge_method: 'S256' })
-  const redirect = await request(`/auth/sign-in?${query}`, { method: 'POST', body: new URLSearchParams({ email, password: TEST_PASSWORD }) })
+  const query = new URLSearchParams({
+    redirect_uri: redirectUri,
+    state: 'state',
+    code_challenge: hash('sha256', codeVerifier, 'base64url'),
+    code_challenge_method: 'S256'
+  })
+  const redirect = await request(`/auth/sign-in?${query}`, {
+    method: 'POST',
+    body: new URLSearchParams({ email, password: TEST_PASSWORD })
+  })
   const code = new URL(redirect.headers.get('Location')!).searchParams.get('code')
 
   const headers: Record<string, string> = {}
-  const post = async (path: string, body: unknown) => request(path, { method: 'POST', body: JSON.stringify(body), headers: { ...headers, 'Content-Type': 'application/json' } })
-  const tokens = await (await post('/auth/token', { grantType: 'authorization_code', code, codeVerifier, redirectUri })).json()
+  const post = async (path: string, body: unknown) =>
+    request(path, {
+      method: 'POST',
+      body: JSON.stringify(body),
+      headers: { ...headers, 'Content-Type': 'application/json' }
+    })
+  const tokens = await (
+    await post('/auth/token', { grantType: 'authorization_code', code, codeVerifier, redirectUri })
+  ).json()
   headers.Authorization = `Bearer ${tokens.accessToken}`
 
   const download = async () => SyncPageSchema.parse(await (await request('/sync', { headers })).json())
   const page = await download()
   const inspection = page.inspections[0]!
   return {
-    post, download, inspection, page,
+    post,
+    download,
+    inspection,
+    page,
     send: async (path: string, init?: RequestInit) => request(path, { ...init, headers }),
     reloadInspection: async () => (await download()).inspections.find(({ id }) => id === inspection.id)
   }
@@ -56,7 +74,11 @@ describe.each([
   test('answers a request without a token with 401 and a request id', async () => {
     const response = await (await startBackend()).request('/sync')
 
-    expect([response.status, (await response.json()).code, response.headers.has('X-Request-Id')]).toEqual([401, 'unauthenticated', true])
+    expect([response.status, (await response.json()).code, response.headers.has('X-Request-Id')]).toEqual([
+      401,
+      'unauthenticated',
+      true
+    ])
   })
 
   test('applies a replayed item once', async () => {
@@ -73,7 +95,10 @@ describe.each([
 
     const response = await post('/outbox', buildOutboxItem(inspection, 'save_note', buildNote(), 0))
 
-    expect([response.status, await response.json()]).toMatchObject([409, { code: 'version_conflict', inspection: { version: 1 } }])
+    expect([response.status, await response.json()]).toMatchObject([
+      409,
+      { code: 'version_conflict', inspection: { version: 1 } }
+    ])
   })
 
   test('answers an edit of an unknown inspection with 403', async () => {
@@ -105,7 +130,14 @@ describe.each([
     const inspectors: { id: string; displayName: string }[] = await (await send('/inspectors?active=true')).json()
     const toUserId = inspectors.find(inspector => inspector.displayName === 'Linh Tran')!.id
 
-    await post('/outbox', buildOutboxItem(inspection, 'reassign_inspection', { assignmentId: inspection.assignmentId, toUserId, reason: null }))
+    await post(
+      '/outbox',
+      buildOutboxItem(inspection, 'reassign_inspection', {
+        assignmentId: inspection.assignmentId,
+        toUserId,
+        reason: null
+      })
+    )
 
     expect(await reloadInspection()).toBeUndefined()
   })
@@ -113,7 +145,14 @@ describe.each([
   test('refuses a reassignment to an unknown user with 422', async () => {
     const { post, inspection } = await signIn(await startBackend())
 
-    const response = await post('/outbox', buildOutboxItem(inspection, 'reassign_inspection', { assignmentId: inspection.assignmentId, toUserId: randomUUID(), reason: null }))
+    const response = await post(
+      '/outbox',
+      buildOutboxItem(inspection, 'reassign_inspection', {
+        assignmentId: inspection.assignmentId,
+        toUserId: randomUUID(),
+        reason: null
+      })
+    )
 
     expect([response.status, (await response.json()).code]).toEqual([422, 'invalid_assignee'])
   })
@@ -123,7 +162,13 @@ describe.each([
     const id = randomUUID()
     const jpeg = new Uint8Array(await createJpeg())
     const body = new FormData()
-    for (const [name, value] of Object.entries({ id, inspectionId: inspection.id, takenAt: new Date().toISOString(), file: new File([jpeg], 'photo.jpg') })) body.set(name, value)
+    for (const [name, value] of Object.entries({
+      id,
+      inspectionId: inspection.id,
+      takenAt: new Date().toISOString(),
+      file: new File([jpeg], 'photo.jpg')
+    }))
+      body.set(name, value)
     await send('/photos', { method: 'POST', body })
 
     expect(await (await send(`/photos/${id}`)).bytes()).toEqual(jpeg)
@@ -132,7 +177,10 @@ describe.each([
   test('returns no parcels for an empty area', async () => {
     const { send } = await signIn(await startBackend())
 
-    expect(await (await send('/parcels?bbox=0,0,0.001,0.001')).json()).toEqual({ type: 'FeatureCollection', features: [] })
+    expect(await (await send('/parcels?bbox=0,0,0.001,0.001')).json()).toEqual({
+      type: 'FeatureCollection',
+      features: []
+    })
   })
 })
 

@@ -15,7 +15,15 @@ import { applyMockBatch, applyMockItem, type MockSender } from './mockUpload'
 
 type MockEnvironment = { Variables: { sender: MockSender } }
 
-type PhotoForm = { id: string; inspectionId: string; takenAt: string; caption?: string; lat?: string; lon?: string; file: File }
+type PhotoForm = {
+  id: string
+  inspectionId: string
+  takenAt: string
+  caption?: string
+  lat?: string
+  lon?: string
+  file: File
+}
 
 /** The app's API in memory. It trusts request bodies, and sends no email. */
 export function createMockApp(records: MockRecords): Hono<MockEnvironment> {
@@ -35,16 +43,26 @@ export function createMockApp(records: MockRecords): Hono<MockEnvironment> {
     return next()
   })
   app.route('/', createMockSiteRoutes(records.sites))
-  app.get('/sync', context => context.json(createMockSyncPage(records, context.var.sender.user, context.req.query('since'))))
+  app.get('/sync', context =>
+    context.json(createMockSyncPage(records, context.var.sender.user, context.req.query('since')))
+  )
   app.get('/inspectors', context => context.json(listMockInspectors(records)))
-  app.post('/outbox', async context => context.json({ version: applyMockItem(context.var.sender, await context.req.json<ApiOutboxItem>()) }))
+  app.post('/outbox', async context =>
+    context.json({ version: applyMockItem(context.var.sender, await context.req.json<ApiOutboxItem>()) })
+  )
   app.post('/outbox/batch', async context => {
     const { items } = await context.req.json<{ items: ApiOutboxItem[] }>()
     return context.json({ results: applyMockBatch(context.var.sender, items) })
   })
   app.post('/photos', async context => {
     const { id, inspectionId, takenAt, caption, lat, lon, file } = await context.req.parseBody<PhotoForm>()
-    const payload = { photoId: id, takenAt, caption: caption ?? null, lat: lat ? Number(lat) : null, lon: lon ? Number(lon) : null }
+    const payload = {
+      photoId: id,
+      takenAt,
+      caption: caption ?? null,
+      lat: lat ? Number(lat) : null,
+      lon: lon ? Number(lon) : null
+    }
     applyMockItem(context.var.sender, { id, inspectionId, baseVersion: Infinity, kind: 'upload_photo', payload })
     records.photoFiles.set(id, await file.arrayBuffer())
     return context.json({ remoteKey: id })

@@ -15,8 +15,12 @@ const SIGN_IN_PAGE = html`<!doctype html>
   <meta name="viewport" content="width=device-width" />
   <title>Sign in to the mock server</title>
   <form method="post">
-    <p><label>Email <input name="email" type="email" /></label></p>
-    <p><label>Password <input name="password" type="password" /></label></p>
+    <p>
+      <label>Email <input name="email" type="email" /></label>
+    </p>
+    <p>
+      <label>Password <input name="password" type="password" /></label>
+    </p>
     <button>Sign in</button>
   </form>`
 
@@ -44,7 +48,10 @@ export function createMockAuthRoutes(users: User[], usersByToken: Map<string, Us
     })
     .post('/token', async context => {
       const grant = await context.req.json<Schemas['TokenRequest']>()
-      const user = grant.grantType === 'refresh_token' ? usersByToken.get(grant.refreshToken) : consumeCode(grant.code, grant.codeVerifier)
+      const user =
+        grant.grantType === 'refresh_token'
+          ? usersByToken.get(grant.refreshToken)
+          : consumeCode(grant.code, grant.codeVerifier)
       if (!user) throw new MockError(400, 'invalid_grant')
 
       const token = randomUUID()

@@ -18,12 +18,21 @@ const SWITCH_DESCRIPTIONS: [keyof MockSwitches, string][] = [
 export function createSwitchRoutes(switches: MockSwitches): Hono {
   return new Hono()
     .get('/', context =>
-      context.html(html`<!doctype html>
-        <title>Mock server switches</title>
-        <form method="post">
-          ${SWITCH_DESCRIPTIONS.map(([name, description]) => html`<p><label><input type="checkbox" name="${name}" ${switches[name] ? 'checked' : ''} /> ${description}</label></p>`)}
-          <button>Apply</button>
-        </form>`)
+      context.html(
+        html`<!doctype html>
+          <title>Mock server switches</title>
+          <form method="post">
+            ${SWITCH_DESCRIPTIONS.map(
+              ([name, description]) =>
+                html`<p>
+                  <label
+                    ><input type="checkbox" name="${name}" ${switches[name] ? 'checked' : ''} /> ${description}</label
+                  >
+                </p>`
+            )}
+            <button>Apply</button>
+          </form>`
+      )
     )
     .post('/', async context => {
       const form = await context.req.parseBody()

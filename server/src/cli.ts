@@ -4,6 +4,7 @@ import { loadConfig, loadEnvironmentFile } from './config'
 import { migrateDatabase } from './migrate'
 import { createAgencyCommand } from './modules/agencies/createAgencyCommand'
 import { exportCommand } from './modules/exports/exportCommand'
+import { runScheduleCommand } from './modules/schedules/runScheduleCommand'
 import { createUserCommand } from './modules/users/createUserCommand'
 
 const migrateCommand = new Command('migrate').description('create or upgrade the database tables').action(async () => {
@@ -16,6 +17,7 @@ await new Command('placard')
   .addCommand(migrateCommand)
   .addCommand(createAgencyCommand)
   .addCommand(createUserCommand)
+  .addCommand(runScheduleCommand)
   .addCommand(exportCommand)
   .parseAsync()
   .catch(reportFailure)

@@ -7,6 +7,7 @@ import { ApiError } from './errors'
 import { handleError } from './handleError'
 import { logRequests } from './logRequests'
 import { createAssetRoutes } from './web/assets'
+import { createBackOfficeRoutes } from './web/backOffice/createBackOfficeRoutes'
 import { createOwnerReportRoutes } from './web/ownerReport/ownerReportRoutes'
 import { createPortalRoutes } from './web/portal/portalRoutes'
 import { createSetPasswordRoutes } from './web/signIn/setPasswordRoutes'
@@ -26,6 +27,7 @@ export function createApp(dependencies: Dependencies): Hono {
   app.route('/assets', createAssetRoutes())
   app.route('/auth/sign-in', createSignInRoutes(dependencies))
   app.route('/auth/set-password', createSetPasswordRoutes(dependencies))
+  app.route('/admin', createBackOfficeRoutes(dependencies))
   app.route('/portal', createPortalRoutes(dependencies))
   app.route('/reports', createOwnerReportRoutes(dependencies))
 

@@ -25,6 +25,6 @@ export function handleError(logger: Logger, error: Error, context: Context): Res
   if (apiError.code === 'internal_error')
     logger.error({ err: error, requestId: context.get('requestId') }, 'Request failed')
   return context.req.header('Accept')?.includes('text/html')
-    ? context.html(<ErrorPage status={apiError.status} />, apiError.status)
+    ? context.html(<ErrorPage status={apiError.status} path={context.req.path} />, apiError.status)
     : context.json(apiError.toJSON(), apiError.status)
 }

@@ -10,7 +10,7 @@ import { StartupError } from './startupError'
 
 const MIGRATION_CONFIG = { migrationsFolder: join(SERVER_DIRECTORY, 'migrations') }
 
-async function connectClient(databaseUrl: string): Promise<Client> {
+export async function connectClient(databaseUrl: string): Promise<Client> {
   const client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 })
   try {
     await client.connect()

@@ -1,13 +1,11 @@
 import { randomBytes } from 'node:crypto'
-import { Client } from 'pg'
 import { loadConfig } from '../src/config'
-import { migrateDatabase } from '../src/migrate'
+import { connectClient, migrateDatabase } from '../src/migrate'
 
 export type TestDatabase = { name: string; url: string; drop(): Promise<void> }
 
 async function runStatement(databaseUrl: string, statement: string): Promise<void> {
-  const client = new Client(databaseUrl)
-  await client.connect()
+  const client = await connectClient(databaseUrl)
   try {
     await client.query(statement)
   } finally {
@@ -23,6 +21,12 @@ export async function createTestDatabase(templateName?: string): Promise<TestDat
   url.pathname = name
 
   await runStatement(databaseUrl, `create database ${name} template ${templateName ?? 'template1'}`)
-  if (!templateName) await migrateDatabase(url.href)
-  return { name, url: url.href, drop: () => runStatement(databaseUrl, `drop database ${name} with (force)`) }
+  const drop = () => runStatement(databaseUrl, `drop database ${name} with (force)`)
+  try {
+    if (!templateName) await migrateDatabase(url.href)
+  } catch (error) {
+    await drop()
+    throw error
+  }
+  return { name, url: url.href, drop }
 }

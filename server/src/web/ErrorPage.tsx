@@ -1,5 +1,5 @@
 import type { JSX } from 'hono/jsx/jsx-runtime'
-import { CardPage } from './components'
+import { CardPage, LinkButton } from './components'
 
 type Wording = { title: string; description: string }
 
@@ -18,6 +18,14 @@ const SERVER_FAULT: Wording = {
   description: 'The problem is on our side. Try again in a few minutes.'
 }
 
-export function ErrorPage({ status }: { status: number }): JSX.Element {
-  return <CardPage {...(WORDING_BY_STATUS[status] ?? (status < 500 ? REQUEST_FAULT : SERVER_FAULT))} />
+export function ErrorPage({ status, path }: { status: number; path: string }): JSX.Element {
+  return (
+    <CardPage {...(WORDING_BY_STATUS[status] ?? (status < 500 ? REQUEST_FAULT : SERVER_FAULT))}>
+      {path.startsWith('/admin/') && (
+        <LinkButton href="/admin" variant="primary">
+          Go to Overview
+        </LinkButton>
+      )}
+    </CardPage>
+  )
 }
