@@ -76,7 +76,7 @@ export function DateField({
       {isPickerOpen ? (
         <DatePicker
           title={label}
-          initialDate={value ?? minimumDate ?? maximumDate ?? dayjs(clock.now()).format('YYYY-MM-DD')}
+          initialDate={clampDate(value ?? dayjs(clock.now()).format('YYYY-MM-DD'), minimumDate, maximumDate)}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onSelect={date => {
@@ -88,6 +88,11 @@ export function DateField({
       ) : null}
     </Field>
   )
+}
+
+function clampDate(date: string, minimumDate = date, maximumDate = date): string {
+  if (date < minimumDate) return minimumDate
+  return date > maximumDate ? maximumDate : date
 }
 
 const styles = StyleSheet.create({

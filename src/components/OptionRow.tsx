@@ -4,7 +4,6 @@ import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { createStyles } from '@/hooks/useTheme'
-import { joinParts } from '@/utils/format'
 
 import { Icon } from './Icon'
 import { Text } from './Text'
@@ -35,7 +34,6 @@ export function OptionRow({
     <Touchable
       role={role}
       aria-checked={isSelected}
-      aria-label={joinParts(title, subtitle)}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.row, isSelected && styles.selected]}

@@ -9,7 +9,13 @@ export function Row({ gap = 'sm', isWrapping, style, ...props }: RowProps): Reac
   return (
     <View
       style={[
-        { alignItems: 'center', flexDirection: 'row', flexWrap: isWrapping ? 'wrap' : 'nowrap', gap: SPACING[gap] },
+        {
+          alignItems: 'center',
+          flexDirection: 'row',
+          flexWrap: isWrapping ? 'wrap' : 'nowrap',
+          columnGap: SPACING[gap],
+          rowGap: SPACING[gap]
+        },
         style
       ]}
       {...props}

@@ -97,7 +97,7 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput, footer, child
                 <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
                   {children}
                 </ScrollView>
-                {footer ? <View style={styles.content}>{footer}</View> : null}
+                {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
               </View>
             </BottomSheetView>
           </BottomSheet>
@@ -131,5 +131,6 @@ const useStyles = createStyles(colors => ({
   handleBar: { backgroundColor: colors.border, borderRadius: 2, height: 4, width: 36 },
   body: { ...CONTENT_COLUMN, backgroundColor: colors.surface },
   header: { paddingBottom: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
-  content: { gap: SPACING.md, paddingBottom: SPACING.md, paddingHorizontal: SPACING.lg }
+  content: { gap: SPACING.md, paddingBottom: SPACING.md, paddingHorizontal: SPACING.lg },
+  footer: { borderTopColor: colors.border, borderTopWidth: 1, paddingTop: SPACING.md }
 }))

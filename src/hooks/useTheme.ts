@@ -1,8 +1,11 @@
 import { COLORS, type Colors } from '@placard/core'
-import { StyleSheet, useColorScheme } from 'react-native'
+import { createContext, useContext } from 'react'
+import { StyleSheet } from 'react-native'
 
-export function useColorSchemeName(): 'light' | 'dark' {
-  return useColorScheme() === 'dark' ? 'dark' : 'light'
+export const ColorSchemeContext = createContext<keyof typeof COLORS>('light')
+
+export function useColorSchemeName(): keyof typeof COLORS {
+  return useContext(ColorSchemeContext)
 }
 
 export function useColors(): Colors {

@@ -26,9 +26,9 @@ export function formatLongDate(date: DateInput): string {
   return dayjs(date).format('MMMM D, YYYY')
 }
 
-/** "Monday, January 11" */
-export function formatDayHeading(date: DateInput): string {
-  return dayjs(date).format('dddd, MMMM D')
+/** "Monday, January 11", or "Mon, Jan 11" */
+export function formatDayHeading(date: DateInput, length: 'long' | 'short' = 'long'): string {
+  return dayjs(date).format(length === 'long' ? 'dddd, MMMM D' : 'ddd, MMM D')
 }
 
 /** "8:42 AM" */

@@ -38,7 +38,7 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
       footer={
         <Row isWrapping>
           <Button
-            label="Clear all"
+            label="Clear"
             variant="secondary"
             isDisabled={activeFilterCount === 0}
             onPress={() => updateFilter(EMPTY_FILTER)}

@@ -1,7 +1,8 @@
-import { hasReachedStatus, SPACING } from '@placard/core'
+import { hasReachedStatus } from '@placard/core'
 import { useRouter } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
+import { useWindowDimensions } from 'react-native'
 
 import { Avatar } from '@/components/Avatar'
 import { IconButton } from '@/components/IconButton'
@@ -15,12 +16,16 @@ import { useLastSyncedText } from '@/features/SyncQueue/useLastSyncedText'
 import { useSettings } from '@/hooks/useSettings'
 import { createStyles } from '@/hooks/useTheme'
 import { useToday } from '@/hooks/useToday'
-import { formatDayHeading, joinParts } from '@/utils/format'
+import { formatDayHeading, getInitials, joinParts } from '@/utils/format'
+
+/** Below this width the long date and the long placeholder do not fit. */
+const MIN_REGULAR_WIDTH = 375
 
 type ListHeaderProps = { allInspections: InspectionSummary[]; query: string; onChangeQuery: (query: string) => void }
 
 export function ListHeader({ allInspections, query, onChangeQuery }: ListHeaderProps): ReactElement {
   const styles = useStyles()
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH
   const router = useRouter()
   const today = useToday()
   const user = useSettings()?.user
@@ -37,11 +42,11 @@ export function ListHeader({ allInspections, query, onChangeQuery }: ListHeaderP
   return (
     <ScreenHeader
       title="Inspections"
-      subtitle={joinParts(formatDayHeading(today), progressText ?? lastSyncedText)}
+      subtitle={joinParts(formatDayHeading(today, isNarrow ? 'short' : 'long'), progressText ?? lastSyncedText)}
       trailing={
         user ? (
           <Touchable
-            aria-label={`Account, ${user.displayName}`}
+            aria-label={`Account, ${getInitials(user.displayName)}`}
             onPress={() => router.navigate('/sync')}
             style={styles.account}
           >
@@ -56,7 +61,7 @@ export function ListHeader({ allInspections, query, onChangeQuery }: ListHeaderP
       <Row>
         <SearchField
           variant="header"
-          placeholder="Search site, address or CERS ID"
+          placeholder={isNarrow ? 'Search inspections' : 'Search site, address or CERS ID'}
           value={query}
           onChangeText={onChangeQuery}
           style={styles.search}
@@ -74,7 +79,7 @@ export function ListHeader({ allInspections, query, onChangeQuery }: ListHeaderP
 }
 
 const useStyles = createStyles(colors => ({
-  account: { alignItems: 'center', justifyContent: 'center', marginLeft: -SPACING.xs },
+  account: { alignItems: 'center', justifyContent: 'center' },
   search: { flex: 1 },
   add: { backgroundColor: colors.headerControl }
 }))

@@ -6,6 +6,7 @@ import { type ReactElement, useEffect } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 
+import { ColorSchemeProvider } from '@/components/ColorSchemeProvider'
 import { ToastHost } from '@/components/Toast'
 import { FONT_ASSETS } from '@/constants/theme'
 import { SessionProvider } from '@/features/Session/SessionProvider'
@@ -15,18 +16,16 @@ import { useColors, useColorSchemeName } from '@/hooks/useTheme'
 void SplashScreen.preventAutoHideAsync()
 
 export function RootLayout(): ReactElement {
-  const colors = useColors()
-  const baseTheme = useColorSchemeName() === 'dark' ? DarkTheme : DefaultTheme
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}>
+        <ColorSchemeProvider>
           <StatusBar style="light" />
           <SessionProvider>
             <RootStack />
           </SessionProvider>
           <ToastHost />
-        </ThemeProvider>
+        </ColorSchemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   )
@@ -35,6 +34,8 @@ export function RootLayout(): ReactElement {
 /** The splash screen stays until the fonts and the stored session have loaded. */
 function RootStack(): ReactElement | null {
   const { status } = useSession()
+  const { background } = useColors()
+  const baseTheme = useColorSchemeName() === 'dark' ? DarkTheme : DefaultTheme
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS)
   // After a font error the system font is still readable.
   const isLoaded = status !== 'restoring' && (areFontsLoaded || fontError !== null)
@@ -45,19 +46,21 @@ function RootStack(): ReactElement | null {
 
   if (!isLoaded) return null
   return (
-    <Stack
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ route, children }) =>
-        route.name === 'sign-in' ? children : <SessionGuard>{children}</SessionGuard>
-      }
-    >
-      <Stack.Protected guard={status === 'ready'}>
-        <Stack.Screen name="(tabs)" />
-      </Stack.Protected>
-      <Stack.Protected guard={status !== 'ready'}>
-        <Stack.Screen name="sign-in" />
-      </Stack.Protected>
-    </Stack>
+    <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) =>
+          route.name === 'sign-in' ? children : <SessionGuard>{children}</SessionGuard>
+        }
+      >
+        <Stack.Protected guard={status === 'ready'}>
+          <Stack.Screen name="(tabs)" />
+        </Stack.Protected>
+        <Stack.Protected guard={status !== 'ready'}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
   )
 }
 

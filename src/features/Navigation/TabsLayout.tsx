@@ -7,6 +7,7 @@ import type { ReactElement } from 'react'
 
 import { countOutboxItems } from '@/database/queries/outbox'
 import { ListCriteriaProvider } from '@/features/InspectionList/ListCriteriaProvider'
+import { useBasemapDownload } from '@/features/Map/useBasemap'
 import { useLocalQuery } from '@/hooks/useLocalQuery'
 
 import { TabBar } from './TabBar'
@@ -15,6 +16,9 @@ const MAX_BADGE_COUNT = 99
 
 export function TabsLayout(): ReactElement {
   const { data: unsyncedCount = 0 } = useLocalQuery(['outboxItemCount'], countOutboxItems)
+  // Here, so that the street map is on the phone before the Map tab is first opened without a signal.
+  useBasemapDownload()
+
   return (
     <ListCriteriaProvider>
       <Tabs screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>

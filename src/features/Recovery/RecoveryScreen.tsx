@@ -1,9 +1,10 @@
-import { type ErrorBoundaryProps } from 'expo-router'
+import type { ErrorBoundaryProps } from 'expo-router'
 import LifeBuoy from 'lucide-react-native/icons/life-buoy'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
+import { ColorSchemeProvider } from '@/components/ColorSchemeProvider'
 import { EmptyState } from '@/components/EmptyState'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
@@ -11,18 +12,20 @@ import { ScreenHeader } from '@/components/ScreenHeader'
 /** Replaces the app after a render error. It reads and writes no storage, so it cannot lose work or fail the same way. */
 export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactElement {
   return (
-    <Screen>
-      <ScreenHeader title="Placard" />
-      <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState
-          icon={LifeBuoy}
-          tone="warning"
-          title="Something went wrong"
-          message="Everything you saved is still on this phone, and will sync as usual. If this keeps happening, tell your agency's administrator. Do not uninstall the app."
-          action={{ label: 'Reopen Placard', variant: 'primary', icon: RefreshCw, onPress: () => void retry() }}
-        />
-      </ScrollView>
-    </Screen>
+    <ColorSchemeProvider>
+      <Screen>
+        <ScreenHeader title="Placard" />
+        <ScrollView contentContainerStyle={styles.content}>
+          <EmptyState
+            icon={LifeBuoy}
+            tone="warning"
+            title="Something went wrong"
+            message="Everything you saved is still on this phone. If this keeps happening, leave the app installed and tell your administrator."
+            action={{ label: 'Reopen Placard', variant: 'primary', icon: RefreshCw, onPress: () => void retry() }}
+          />
+        </ScrollView>
+      </Screen>
+    </ColorSchemeProvider>
   )
 }
 

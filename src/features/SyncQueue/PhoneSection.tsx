@@ -57,13 +57,18 @@ function StorageRow(): ReactElement {
       icon={HardDrive}
       title="Storage used"
       subtitle={joinParts(
-        `Photos ${formatBytes(photoBytes)}`,
-        `Map ${formatBytes(mapBytes)}`,
-        `Data ${formatBytes(dataBytes)}`
+        describeUsage('Photos', photoBytes),
+        describeUsage('Map', mapBytes),
+        describeUsage('Data', dataBytes)
       )}
       trailing={<Text weight={600}>{formatBytes(photoBytes + mapBytes + dataBytes)}</Text>}
     />
   )
+}
+
+/** Null for an empty category. The spaces are non-breaking, so that a line breaks only between categories. */
+function describeUsage(category: string, byteCount: number): string | null {
+  return byteCount > 0 ? `${category} ${formatBytes(byteCount)}`.replaceAll(' ', '\u00A0') : null
 }
 
 function SignOutButton({ unsyncedCount }: { unsyncedCount: number }): ReactElement {

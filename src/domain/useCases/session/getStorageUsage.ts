@@ -1,6 +1,7 @@
 import { getDatabaseSizeInBytes } from '@/database/queries/localState'
 
-import { getPhotoDirectory, getUserDirectory } from '../../entities/userFiles'
+import { getPhotoDirectory } from '../../entities/userFiles'
+import { getBasemapDirectory } from '../basemap/basemapFiles'
 import type { UserDependencies } from '../dependencies'
 
 export type StorageUsage = { photoBytes: number; mapBytes: number; dataBytes: number }
@@ -10,11 +11,11 @@ export async function getStorageUsage({
   fileStore,
   userId
 }: Pick<UserDependencies, 'database' | 'fileStore' | 'userId'>): Promise<StorageUsage> {
-  const [photoBytes, fileBytes, dataBytes] = await Promise.all([
+  const [photoBytes, mapBytes, dataBytes] = await Promise.all([
     fileStore.getSizeInBytes(getPhotoDirectory(userId)),
-    fileStore.getSizeInBytes(getUserDirectory(userId)),
+    fileStore.getSizeInBytes(getBasemapDirectory(userId)),
     getDatabaseSizeInBytes(database)
   ])
 
-  return { photoBytes, mapBytes: fileBytes - photoBytes, dataBytes }
+  return { photoBytes, mapBytes, dataBytes }
 }
