@@ -4,7 +4,7 @@ import { drizzle, type RemoteCallback } from 'drizzle-orm/sqlite-proxy'
 import type { SqliteConnection, SqliteDriver } from '@/domain/ports/SqliteDriver'
 
 import type { Database, OpenDatabase } from './Database'
-import migrations from './migrations/bundle.json'
+import bundledMigrations from './migrations/bundle.json'
 import { clearCursor } from './queries/localState'
 import { localState } from './schema'
 
@@ -13,7 +13,11 @@ import { localState } from './schema'
  * concurrent write would join an open transaction and be lost on its rollback. Inside a transaction, use its handle:
  * the database would wait for that transaction forever.
  */
-export async function openDatabase(sqlite: SqliteDriver, name: string): Promise<OpenDatabase> {
+export async function openDatabase(
+  sqlite: SqliteDriver,
+  name: string,
+  migrations: string[] = bundledMigrations
+): Promise<OpenDatabase> {
   const connection = await sqlite.openDatabase(name)
   const runStatement: RemoteCallback = async (statement, parameters, method) => {
     const rows = await connection.query(statement, parameters)
@@ -23,7 +27,7 @@ export async function openDatabase(sqlite: SqliteDriver, name: string): Promise<
 
   // FULL makes a commit survive a power loss, which NORMAL does not in WAL mode.
   await connection.execute('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY')
-  await migrateDatabase(connection, directDatabase)
+  await migrateDatabase(connection, directDatabase, migrations)
 
   const enqueue = createTaskQueue()
   const transaction: Database['transaction'] = run => enqueue(() => directDatabase.transaction(run))
@@ -48,7 +52,7 @@ function createTaskQueue(): <Result>(task: () => Promise<Result>) => Promise<Res
   }
 }
 
-async function migrateDatabase(connection: SqliteConnection, database: Database): Promise<void> {
+async function migrateDatabase(connection: SqliteConnection, database: Database, migrations: string[]): Promise<void> {
   const [appliedCount] = await database.get<[number]>(sql`PRAGMA user_version`)
   if (appliedCount >= migrations.length) return
 
