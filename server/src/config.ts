@@ -18,7 +18,7 @@ const EnvironmentSchema = z.object({
     error: 'expected an address such as postgres://user:password@localhost:5432/placard'
   }),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
   MEDIA_DIRECTORY: z.string().default('media'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).default('smtp://127.0.0.1:1025'),

@@ -14,13 +14,14 @@ async function runServer(): Promise<void> {
   const dependencies = await openDependencies(config, { runsWorkers: true })
   try {
     await startWorkers(dependencies)
-    const server = serve({ fetch: createApp(dependencies).fetch, hostname: config.host, port: config.port })
+    const server = serve({ fetch: createApp(dependencies).fetch, hostname: config.host, port: config.port }, address =>
+      dependencies.logger.info(address, 'Listening')
+    )
     await once(server, 'listening').catch((error: Error) => {
       throw new StartupError(
         `Cannot listen on ${config.host}:${config.port} (${error.message}). Free the port, or change HOST or PORT.`
       )
     })
-    dependencies.logger.info({ host: config.host, port: config.port }, 'Listening')
 
     await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')])
     dependencies.logger.info('Shutting down')

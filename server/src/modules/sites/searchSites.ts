@@ -8,7 +8,7 @@ import type { SiteSummary } from './schemas'
 const MAX_RESULT_COUNT = 50
 const MAX_WORD_COUNT = 10
 
-/** Matches sites that have every word of `query` in their name, business name, address or identifiers. */
+/** Matches sites that have every word of `query` in their name, business name, address, city or identifiers. */
 export function matchSiteText(query: string): SQL | undefined {
   const words = query
     .replaceAll('\0', '')
@@ -22,6 +22,7 @@ export function matchSiteText(query: string): SQL | undefined {
         ilike(sites.name, pattern),
         ilike(sites.businessName, pattern),
         ilike(sites.address, pattern),
+        ilike(sites.city, pattern),
         eq(sites.cersId, word),
         eq(sites.facilityId, word)
       )
