@@ -41,10 +41,12 @@ const MESSAGES_BY_ERROR_CODE: Record<ErrorCode, string> = {
   session_expired: 'Your session has expired. Sign in again to sync.',
   sign_in_failed: 'Sign-in didn’t finish. Try again.',
   sign_in_offline: 'Connection needed to sign in. You can keep working offline.',
+  storage_low: 'This phone has less than 200 MB free. Free up space to add photos.',
   text_too_long: 'This text is too long. Shorten it and save again.',
   timeout: 'The connection timed out.',
   unauthenticated: 'The agency’s server didn’t recognize your sign-in.',
   unknown_reference: 'The office removed something that this change refers to.',
+  unreadable_image: 'That picture couldn’t be opened. Try another one.',
   unsynced_changes: 'Some changes haven’t synced yet.',
   version_conflict: 'Someone else changed this inspection at the same time.'
 }

@@ -22,6 +22,8 @@ export type ErrorCode =
   | 'invalid_date'
   | 'invalid_signature'
   | 'photo_file_missing'
+  | 'storage_low'
+  | 'unreadable_image'
 
 /** An expected failure. `message` is for developers; `getErrorMessage` maps `code` to the user's sentence. */
 export class AppError extends Error {
