@@ -1,9 +1,14 @@
-import { DrizzleQueryError, sql, type Column, type SQL } from 'drizzle-orm'
+import { DrizzleQueryError, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm'
 import { DatabaseError } from 'pg'
 
 /** Like `inArray`, with one parameter however long `values` is. */
 export function isAnyOf(column: Column, values: readonly string[]): SQL {
   return sql`${column} = any(${sql.param(values)})`
+}
+
+/** The values of a prepared INSERT: a placeholder for each column, with the column's name. */
+export function createPlaceholders<Name extends string>(...names: Name[]): Record<Name, Placeholder> {
+  return Object.fromEntries(names.map(name => [name, sql.placeholder(name)])) as Record<Name, Placeholder>
 }
 
 /** A LIKE pattern that matches `text` literally, anywhere in the value. */

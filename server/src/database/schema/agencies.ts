@@ -20,6 +20,7 @@ export const agencies = pgTable('agencies', {
   scheduleRunTime: text().notNull().default('04:00'),
   /** The MediaStore key of the PMTiles archive. Each import uses a new key. */
   basemapKey: text(),
+  basemapAttribution: text(),
   basemapByteCount: bigint({ mode: 'number' }),
   /** Covers this row, the users, the inspection types and the field definitions. */
   changeXid: changeXidColumn(),

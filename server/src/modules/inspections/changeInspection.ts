@@ -1,10 +1,30 @@
 import { canReassign } from '@placard/core'
 import { and, eq, sql } from 'drizzle-orm'
-import type { Transaction } from '../../database/connection'
+import { definePreparedQuery, type Transaction } from '../../database/connection'
 import { assignments, inspections, users, type Inspection } from '../../database/schema'
 import { getFirstRow } from '../../database/sqlHelpers'
 import { ApiError } from '../../errors'
 import { isAppUser } from '../auth/appUser'
+
+const selectForUpdate = definePreparedQuery(connection =>
+  connection
+    .select()
+    .from(inspections)
+    .where(
+      and(eq(inspections.id, sql.placeholder('inspectionId')), eq(inspections.agencyId, sql.placeholder('agencyId')))
+    )
+    .for('no key update')
+    .prepare('lock_inspection')
+)
+
+const incrementVersion = definePreparedQuery(connection =>
+  connection
+    .update(inspections)
+    .set({ version: sql`${inspections.version} + 1` })
+    .where(eq(inspections.id, sql.placeholder('id')))
+    .returning({ version: inspections.version })
+    .prepare('increment_inspection_version')
+)
 
 /** Every change to an inspection starts here, so that changes to one inspection run one after another. */
 export async function lockInspection(
@@ -12,11 +32,7 @@ export async function lockInspection(
   agencyId: string,
   inspectionId: string
 ): Promise<Inspection | undefined> {
-  const [inspection] = await transaction
-    .select()
-    .from(inspections)
-    .where(and(eq(inspections.id, inspectionId), eq(inspections.agencyId, agencyId)))
-    .for('no key update')
+  const [inspection] = await selectForUpdate(transaction).execute({ agencyId, inspectionId })
   return inspection
 }
 
@@ -30,14 +46,10 @@ export function assertInspectionOpen(inspection: Inspection): void {
 export async function updateInspection(
   transaction: Transaction,
   inspection: Inspection,
-  changes: Partial<Inspection> = {}
+  changes?: Partial<Inspection>
 ): Promise<number> {
-  const rows = await transaction
-    .update(inspections)
-    .set({ ...changes, version: sql`${inspections.version} + 1` })
-    .where(eq(inspections.id, inspection.id))
-    .returning({ version: inspections.version })
-  return getFirstRow(rows).version
+  if (changes) await transaction.update(inspections).set(changes).where(eq(inspections.id, inspection.id))
+  return getFirstRow(await incrementVersion(transaction).execute({ id: inspection.id })).version
 }
 
 export async function reassignInspection(

@@ -1,8 +1,42 @@
-import { and, eq } from 'drizzle-orm'
-import type { Executor } from '../../database/connection'
+import { and, eq, sql } from 'drizzle-orm'
+import { definePreparedQuery, type Executor } from '../../database/connection'
 import { editRecords } from '../../database/schema'
+import { createPlaceholders } from '../../database/sqlHelpers'
 import type { ErrorCode } from '../../errors'
 import type { Edit } from './editContext'
+
+const selectAppliedVersion = definePreparedQuery(connection =>
+  connection
+    .select({ version: editRecords.version })
+    .from(editRecords)
+    .where(
+      and(
+        eq(editRecords.itemId, sql.placeholder('itemId')),
+        eq(editRecords.userId, sql.placeholder('userId')),
+        eq(editRecords.outcome, 'applied')
+      )
+    )
+    .prepare('select_applied_version')
+)
+
+const insertRecord = definePreparedQuery(connection =>
+  connection
+    .insert(editRecords)
+    .values(
+      createPlaceholders(
+        'itemId',
+        'userId',
+        'inspectionId',
+        'kind',
+        'recordKey',
+        'payload',
+        'outcome',
+        'errorCode',
+        'version'
+      )
+    )
+    .prepare('insert_edit_record')
+)
 
 /** Returns the version that this user's edit produced, if it has been applied before. */
 export async function findAppliedVersion(
@@ -10,10 +44,7 @@ export async function findAppliedVersion(
   itemId: string,
   userId: string
 ): Promise<number | undefined> {
-  const [record] = await executor
-    .select({ version: editRecords.version })
-    .from(editRecords)
-    .where(and(eq(editRecords.itemId, itemId), eq(editRecords.userId, userId), eq(editRecords.outcome, 'applied')))
+  const [record] = await selectAppliedVersion(executor).execute({ itemId, userId })
   return record?.version
 }
 
@@ -35,7 +66,7 @@ export async function recordAppliedEdit(
   userId: string,
   version: number
 ): Promise<void> {
-  await executor.insert(editRecords).values({ ...describeEdit(edit, userId, version), outcome: 'applied' })
+  await insertRecord(executor).execute({ ...describeEdit(edit, userId, version), outcome: 'applied', errorCode: null })
 }
 
 /** An edit that is refused again keeps one record, with the latest reason. */

@@ -15,6 +15,7 @@ export async function loadSettings(executor: Executor, user: AppUser): Promise<S
     notificationChannel,
     defaultBounds: bounds,
     basemapKey,
+    basemapAttribution,
     basemapByteCount
   } = await getAgency(executor, user.agencyId)
   return {
@@ -25,7 +26,10 @@ export async function loadSettings(executor: Executor, user: AppUser): Promise<S
       timeZone,
       notificationChannel,
       defaultBounds: bounds && { west: bounds[0], south: bounds[1], east: bounds[2], north: bounds[3] },
-      basemap: basemapKey && basemapByteCount ? { key: basemapKey, byteCount: basemapByteCount } : null
+      basemap:
+        basemapKey && basemapByteCount
+          ? { key: basemapKey, byteCount: basemapByteCount, attribution: basemapAttribution ?? undefined }
+          : null
     },
     user,
     inspectors: await listInspectors(executor, id),

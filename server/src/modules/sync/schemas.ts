@@ -22,7 +22,7 @@ const AgencySchema = z
     timeZone: z.string(),
     notificationChannel: z.enum(NOTIFICATION_CHANNELS),
     defaultBounds: z.object({ west: z.number(), south: z.number(), east: z.number(), north: z.number() }).nullable(),
-    basemap: z.object({ key: z.string(), byteCount: z.int() }).nullable()
+    basemap: z.object({ key: z.string(), byteCount: z.int(), attribution: z.string().optional() }).nullable()
   })
   .openapi('Agency')
 

@@ -54,16 +54,14 @@ async function submitFullInspection() {
     { ...authorship, recordId: inspection.id, defId: internalField.id, value: 'Gate code 4471' }
   ])
   await database.insert(notes).values({ ...authorship, text: 'Neighbour complained' })
-  await database
-    .insert(signatures)
-    .values({
-      ...authorship,
-      outcome: 'signed',
-      signerName: 'Mei Lin',
-      signerTitle: 'Manager',
-      path: 'M10 20L30 40',
-      signedAt: now
-    })
+  await database.insert(signatures).values({
+    ...authorship,
+    outcome: 'signed',
+    signerName: 'Mei Lin',
+    signerTitle: 'Manager',
+    path: 'M10 20L30 40',
+    signedAt: now
+  })
   await client.sendEdit(inspection, 'submit_inspection', {
     assignmentId: inspection.assignmentId,
     score: null,

@@ -1,21 +1,34 @@
-import { and, eq } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
+import { definePreparedQuery } from '../../../database/connection'
 import { notes } from '../../../database/schema'
+import { createPlaceholders } from '../../../database/sqlHelpers'
 import { ApiError } from '../../../errors'
 import type { EditContext } from '../editContext'
 import type { OutboxPayload } from '../schemas'
+
+const upsertNote = definePreparedQuery(connection =>
+  connection
+    .insert(notes)
+    .values(createPlaceholders('id', 'inspectionId', 'authorId', 'text', 'createdAt'))
+    .onConflictDoUpdate({
+      target: notes.id,
+      set: { text: sql`excluded.text`, authorId: sql`excluded.author_id` },
+      setWhere: eq(notes.inspectionId, sql`excluded.inspection_id`)
+    })
+    .prepare('upsert_note')
+)
 
 export async function saveNote(
   { transaction, user, inspection }: EditContext,
   { noteId, text, createdAt }: OutboxPayload<'save_note'>
 ): Promise<void> {
-  const { rowCount } = await transaction
-    .insert(notes)
-    .values({ id: noteId, inspectionId: inspection.id, authorId: user.id, text, createdAt: new Date(createdAt) })
-    .onConflictDoUpdate({
-      target: notes.id,
-      set: { text, authorId: user.id },
-      setWhere: eq(notes.inspectionId, inspection.id)
-    })
+  const { rowCount } = await upsertNote(transaction).execute({
+    id: noteId,
+    inspectionId: inspection.id,
+    authorId: user.id,
+    text,
+    createdAt: new Date(createdAt)
+  })
   if (!rowCount) throw new ApiError('already_exists', `noteId ${noteId} belongs to another inspection`)
 }
 

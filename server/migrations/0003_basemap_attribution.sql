@@ -1,0 +1,1 @@
+ALTER TABLE "agencies" ADD COLUMN "basemap_attribution" text;
