@@ -1,4 +1,4 @@
-import { and, between, eq, getTableColumns, inArray, isNotNull, sql, type SQL } from 'drizzle-orm'
+import { and, between, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm'
 import type { Executor } from '../../database/connection'
 import { inspections, inspectionTypes, libraryItems, sites, users, violations } from '../../database/schema'
 import { isAnyOf } from '../../database/sqlHelpers'
@@ -37,7 +37,20 @@ async function loadBatch(executor: Executor, inspectionIds: string[]): Promise<E
 
   const violationRows = await executor
     .select({
-      ...getTableColumns(violations),
+      id: violations.id,
+      inspectionId: violations.inspectionId,
+      libraryItemId: violations.libraryItemId,
+      code: violations.code,
+      title: violations.title,
+      severity: violations.severity,
+      status: violations.status,
+      points: violations.points,
+      isRepeat: violations.isRepeat,
+      comment: violations.comment,
+      correctiveAction: violations.correctiveAction,
+      correctBy: violations.correctBy,
+      correctedOn: violations.correctedOn,
+      correctionSource: violations.correctionSource,
       // A submitted violation cannot be edited, so a missing or malformed type is repaired in the library.
       cersViolationType: sql<string | null>`case when ${violations.cersViolationType} ~ ${VIOLATION_TYPE_PATTERN.source}
         then ${violations.cersViolationType} else ${libraryItems.cersViolationType} end`

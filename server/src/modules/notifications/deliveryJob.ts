@@ -5,8 +5,8 @@ import type { Dependencies } from '../../dependencies'
 import { QUEUE_NAMES } from '../../jobQueue'
 import { deliverNotification } from './deliverNotification'
 
-/** The delay doubles from 5 seconds to 15 minutes, and the attempts span about three days. */
-const RETRY_OPTIONS = { retryDelay: 5, retryBackoff: true, retryDelayMax: 900, retryLimit: 300 }
+/** The delay doubles from 5 seconds to 15 minutes, for about three days. A killed process holds a job for 2 minutes. */
+const RETRY_OPTIONS = { retryDelay: 5, retryBackoff: true, retryDelayMax: 900, retryLimit: 300, expireInSeconds: 120 }
 
 const WORK_OPTIONS = { batchSize: 5, burstWhenBatchFull: true, perJobResults: true } as const
 

@@ -1,36 +1,32 @@
-import { and, count, eq, lt, notExists, sql, type SQL } from 'drizzle-orm'
-import { alias } from 'drizzle-orm/pg-core'
+import { and, count, desc, eq, lt, sql } from 'drizzle-orm'
 import type { Executor } from '../../database/connection'
 import { inspections, proofs, violations } from '../../database/schema'
 import { getFirstRow } from '../../database/sqlHelpers'
 import { isUncorrectedViolation } from '../inspections/conditions'
-import { isSubmittedInspection } from '../reports/submittedInspections'
+import { isSubmittedInspection, submittedInspectionDate } from '../reports/submittedInspections'
 
 export type ViolationSummary = { openCount: number; overdueCount: number; pendingProofCount: number }
 
-const laterInspections = alias(inspections, 'later_inspections')
-const laterViolations = alias(violations, 'later_violations')
-
-/** For a query that joins `violations` to `inspections`. Of an item cited again at a site, only the newest matches. */
-export function matchOpenViolations(executor: Executor, agencyId: string): SQL | undefined {
-  const laterCitations = executor
-    .select({ id: laterViolations.id })
-    .from(laterViolations)
-    .innerJoin(laterInspections, eq(laterInspections.id, laterViolations.inspectionId))
-    .where(
-      and(
-        eq(laterInspections.siteId, inspections.siteId),
-        eq(laterViolations.libraryItemId, violations.libraryItemId),
-        sql`${laterViolations.status} = 'out' and ${laterViolations.correctedOn} is null`,
-        sql`(${laterInspections.inspectedOn}, ${laterInspections.submittedAt}) > (${inspections.inspectedOn}, ${inspections.submittedAt})`
-      )
-    )
-  return and(
-    eq(inspections.agencyId, agencyId),
-    isSubmittedInspection,
-    isUncorrectedViolation,
-    notExists(laterCitations)
-  )
+/** A subquery of the agency's open violations. Of an item cited again at a site, it holds only the newest citation. */
+// oxlint-disable-next-line typescript/explicit-module-boundary-types -- Drizzle infers the columns from the builder.
+export function selectOpenViolations(executor: Executor, agencyId: string) {
+  return executor
+    .selectDistinctOn([inspections.siteId, violations.libraryItemId], {
+      id: violations.id,
+      inspectionId: violations.inspectionId,
+      code: violations.code,
+      title: violations.title,
+      severity: violations.severity,
+      isRepeat: violations.isRepeat,
+      correctBy: violations.correctBy,
+      siteId: inspections.siteId,
+      citedOn: submittedInspectionDate.as('cited_on')
+    })
+    .from(violations)
+    .innerJoin(inspections, eq(inspections.id, violations.inspectionId))
+    .where(and(eq(inspections.agencyId, agencyId), isSubmittedInspection, isUncorrectedViolation))
+    .orderBy(inspections.siteId, violations.libraryItemId, desc(inspections.inspectedOn), desc(inspections.submittedAt))
+    .as('open_violations')
 }
 
 export async function getViolationSummary(
@@ -38,14 +34,13 @@ export async function getViolationSummary(
   agencyId: string,
   today: string
 ): Promise<ViolationSummary> {
+  const openViolations = selectOpenViolations(executor, agencyId)
   const counts = await executor
     .select({
       openCount: count(),
-      overdueCount: sql`count(*) filter (where ${lt(violations.correctBy, today)})`.mapWith(Number)
+      overdueCount: sql`count(*) filter (where ${lt(openViolations.correctBy, today)})`.mapWith(Number)
     })
-    .from(violations)
-    .innerJoin(inspections, eq(inspections.id, violations.inspectionId))
-    .where(matchOpenViolations(executor, agencyId))
+    .from(openViolations)
   const pendingProofCount = await executor.$count(
     proofs,
     and(eq(proofs.agencyId, agencyId), eq(proofs.status, 'pending'))

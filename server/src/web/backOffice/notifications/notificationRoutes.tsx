@@ -1,8 +1,9 @@
 import { formatCount } from '@placard/core'
-import { and, eq, isNotNull } from 'drizzle-orm'
+import { and, eq, isNotNull, type SQL } from 'drizzle-orm'
 import { Hono } from 'hono'
 import { Link, Mail, RotateCw } from 'lucide-static'
-import { contacts, notifications, sites } from '../../../database/schema'
+import { contacts, inspections, notifications, sites } from '../../../database/schema'
+import { isAnyOf } from '../../../database/sqlHelpers'
 import type { Dependencies } from '../../../dependencies'
 import { recordHandover } from '../../../modules/notifications/recordHandover'
 import { resendNotification } from '../../../modules/notifications/resendNotification'
@@ -65,12 +66,25 @@ function RowActions({ notification, contact }: NotificationRow) {
   )
 }
 
+/** Finds the sites first, because an agency has about ten notifications for each site. */
+async function matchSitesAndOwners({ var: { database, agency } }: BackOfficeContext, searchText: string): Promise<SQL> {
+  const matches = await database
+    .select({ id: sites.id })
+    .from(sites)
+    .leftJoin(contacts, eq(contacts.id, sites.ownerContactId))
+    .where(and(eq(sites.agencyId, agency.id), matchSearchText(searchText, [sites.name, contacts.name, contacts.email])))
+  return isAnyOf(
+    inspections.siteId,
+    matches.map(site => site.id)
+  )
+}
+
 async function renderNotifications(context: BackOfficeContext): Promise<Response> {
   const { database, agency } = context.var
   const { url } = context.req
   const { q, status } = context.req.query()
   const condition = and(
-    matchSearchText(q, [sites.name, contacts.name, contacts.email]),
+    q ? await matchSitesAndOwners(context, q) : undefined,
     status === 'undelivered' ? isUndelivered : undefined,
     status === 'sent' ? isNotNull(notifications.sentAt) : undefined
   )

@@ -2,10 +2,9 @@ import { countDaysBetween, formatCount, SEVERITIES, SEVERITY_LABELS } from '@pla
 import { and, eq, lt } from 'drizzle-orm'
 import { Hono } from 'hono'
 import { CircleCheck, FileCheck, Repeat } from 'lucide-static'
-import { inspections, proofs, sites, violations } from '../../../database/schema'
+import { proofs, sites } from '../../../database/schema'
 import type { Dependencies } from '../../../dependencies'
-import { getViolationSummary, matchOpenViolations } from '../../../modules/proofs/openViolations'
-import { submittedInspectionDate } from '../../../modules/reports/submittedInspections'
+import { getViolationSummary, selectOpenViolations } from '../../../modules/proofs/openViolations'
 import {
   Badge,
   createOptions,
@@ -36,29 +35,29 @@ function DueDate({ correctBy, today }: { correctBy: string | null; today: string
   )
 }
 
-function selectOpenViolations(context: BackOfficeContext, isOverdueOnly: boolean) {
+function selectRows(context: BackOfficeContext, isOverdueOnly: boolean) {
   const { database, agency, today } = context.var
-  const severity = SEVERITIES.find(candidate => candidate === context.req.query('severity'))
+  const openViolations = selectOpenViolations(database, agency.id)
+  const { id, inspectionId, siteId, code, title, severity, isRepeat, correctBy, citedOn } = openViolations
+  const selectedSeverity = SEVERITIES.find(candidate => candidate === context.req.query('severity'))
   return database
     .select({
-      violation: violations,
+      violation: { inspectionId, code, title, severity, isRepeat, correctBy },
       site: { id: sites.id, name: sites.name, address: sites.address },
-      citedOn: submittedInspectionDate,
+      citedOn,
       proofId: proofs.id
     })
-    .from(violations)
-    .innerJoin(inspections, eq(inspections.id, violations.inspectionId))
-    .innerJoin(sites, eq(sites.id, inspections.siteId))
-    .leftJoin(proofs, and(eq(proofs.violationId, violations.id), eq(proofs.status, 'pending')))
+    .from(openViolations)
+    .innerJoin(sites, eq(sites.id, siteId))
+    .leftJoin(proofs, and(eq(proofs.violationId, id), eq(proofs.status, 'pending')))
     .where(
       and(
-        matchOpenViolations(database, agency.id),
-        matchSearchText(context.req.query('q'), [sites.name, sites.address, violations.code, violations.title]),
-        severity && eq(violations.severity, severity),
-        isOverdueOnly ? lt(violations.correctBy, today) : undefined
+        matchSearchText(context.req.query('q'), [sites.name, sites.address, code, title]),
+        selectedSeverity && eq(severity, selectedSeverity),
+        isOverdueOnly ? lt(correctBy, today) : undefined
       )
     )
-    .orderBy(violations.correctBy, violations.id)
+    .orderBy(correctBy, id)
 }
 
 async function renderViolations(context: BackOfficeContext): Promise<Response> {
@@ -66,7 +65,7 @@ async function renderViolations(context: BackOfficeContext): Promise<Response> {
   const { url } = context.req
   const isOverdueOnly = context.req.query('filter') === 'overdue'
   const [page, summary] = await Promise.all([
-    loadPage(url, selectOpenViolations(context, isOverdueOnly)),
+    loadPage(url, selectRows(context, isOverdueOnly)),
     getViolationSummary(database, agency.id, today)
   ])
   const emptyState = (
