@@ -7,8 +7,8 @@ export function isAnyOf(column: Column, values: readonly string[]): SQL {
 }
 
 /** The values of a prepared INSERT: a placeholder for each column, with the column's name. */
-export function createPlaceholders<Name extends string>(...names: Name[]): Record<Name, Placeholder> {
-  return Object.fromEntries(names.map(name => [name, sql.placeholder(name)])) as Record<Name, Placeholder>
+export function createPlaceholders<Name extends string>(...names: Name[]): Record<Name, Placeholder<Name>> {
+  return Object.fromEntries(names.map(name => [name, sql.placeholder(name)])) as Record<Name, Placeholder<Name>>
 }
 
 /** A LIKE pattern that matches `text` literally, anywhere in the value. */
