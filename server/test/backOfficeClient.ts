@@ -1,6 +1,6 @@
 import { type Agency, type User, webSessions } from '../src/database/schema'
 import { createExpiringToken } from '../src/modules/auth/tokens'
-import { insertUser } from './factories'
+import { insertScenario, insertUser } from './factories'
 import type { TestServer } from './testServer'
 
 /** Long enough to outlast a test that moves the server's clock. */
@@ -47,4 +47,11 @@ export async function signInAdministrator(server: TestServer, agency: Agency): P
 export async function readFormErrors(response: Response): Promise<Record<string, string>> {
   const matches = (await response.text()).matchAll(/<a href="#field-([^"]+)">([^<]*)<\/a>/g)
   return Object.fromEntries([...matches].map(([, name, message]) => [name, message]))
+}
+
+/** `insertScenario`, with a signed-in administrator of its agency as `client`. */
+export async function setUpBackOffice(server: TestServer, overrides?: Parameters<typeof insertScenario>[1]) {
+  const scenario = await insertScenario(server.database, overrides)
+  const client = await signInAdministrator(server, scenario.agency)
+  return { ...scenario, client, readPage: async (path: string) => (await client.get(path)).text() }
 }

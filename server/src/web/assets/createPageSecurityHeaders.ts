@@ -4,17 +4,15 @@ import { secureHeaders } from 'hono/secure-headers'
 type PageSecurityOptions = {
   /** Origins that a form redirects to, such as `placard:`. Browsers apply `form-action` to that redirect too. */
   formActionSources?: string[]
-  allowsInlineStyles?: boolean
 }
 
-/** Security headers for HTML pages. By default the policy refuses inline scripts, styles and `style` attributes. */
+/** Security headers for HTML pages. The policy refuses inline scripts, styles and `style` attributes. */
 export function createPageSecurityHeaders(options: PageSecurityOptions = {}): MiddlewareHandler {
-  const { formActionSources = [], allowsInlineStyles } = options
+  const { formActionSources = [] } = options
   return secureHeaders({
     contentSecurityPolicy: {
       defaultSrc: ["'self'"],
       imgSrc: ["'self'", 'data:'],
-      styleSrc: allowsInlineStyles ? ["'self'", "'unsafe-inline'"] : ["'self'"],
       objectSrc: ["'none'"],
       baseUri: ["'none'"],
       frameAncestors: ["'none'"],

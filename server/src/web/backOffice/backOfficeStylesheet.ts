@@ -51,7 +51,7 @@ a.statistic:hover { border-color: var(--color-accent); }
 .statistic > :first-child { font-weight: 600; }
 .statistic strong { font: var(--font-screen-title); }
 
-.workload { display: grid; grid-template-columns: fit-content(35%) minmax(0, 1fr) auto; align-items: center; gap: var(--space-xs) var(--space-xl); padding: 0; font: var(--font-secondary); }
+.workload { display: grid; grid-template-columns: min(35%, 9rem) minmax(0, 1fr) 2.5rem; align-items: center; gap: var(--space-xs) var(--space-xl); padding: 0; font: var(--font-secondary); }
 .workload li { display: grid; grid-column: 1 / -1; grid-template-columns: subgrid; align-items: center; min-height: 26px; }
 .workload a { color: inherit; text-decoration: none; }
 .workload a:hover { text-decoration: underline; }
@@ -59,6 +59,8 @@ a.statistic:hover { border-color: var(--color-accent); }
 .workload rect { fill: var(--color-accent); stroke: var(--color-surface); }
 .workload rect.overdue { fill: var(--color-danger); }
 .workload strong { text-align: right; }
+.disclosure summary { padding: var(--space-xs) 0; color: var(--color-accent); font: var(--font-secondary); font-weight: 600; cursor: pointer; }
+.bounds-fields { display: grid; grid-template-columns: 1fr 1fr; gap: var(--space-md); }
 
 .setup-step { display: flex; flex-wrap: wrap; align-items: center; gap: var(--space-md); }
 .setup-step > div { flex: 1 1 12rem; }

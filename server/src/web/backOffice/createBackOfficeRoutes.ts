@@ -6,14 +6,22 @@ import { limitBodySize } from '../../apiRouter'
 import type { Dependencies } from '../../dependencies'
 import { createPageSecurityHeaders } from '../assets'
 import type { BackOfficeEnv } from './context'
+import { createExportRoutes } from './export/exportRoutes'
 import { fieldRoutes } from './fields/fieldRoutes'
+import { createInspectionRoutes } from './inspections/inspectionRoutes'
 import { libraryRoutes } from './library/libraryRoutes'
+import { createMapRoutes } from './map/mapRoutes'
+import { createNotificationRoutes } from './notifications/notificationRoutes'
+import { renderOverview } from './overview/overviewPage'
 import { createPersonRoutes } from './people/personRoutes'
+import { createReportRoutes } from './reports/reportRoutes'
 import { createScheduleRoutes } from './schedules/scheduleRoutes'
 import { requireAdministrator } from './session/requireAdministrator'
 import { createSessionRoutes } from './session/sessionRoutes'
 import { settingsRoutes } from './settings/settingsRoutes'
+import { siteRoutes } from './sites/siteRoutes'
 import { typeRoutes } from './types/typeRoutes'
+import { createViolationRoutes } from './violations/violationRoutes'
 
 /** These stream their body through `receiveUpload`, which has its own size limit. */
 const UPLOAD_PATHS = ['/admin/map/basemap', '/admin/import']
@@ -25,6 +33,14 @@ export function createBackOfficeRoutes(dependencies: Dependencies): Hono<BackOff
     .use(except(UPLOAD_PATHS, limitBodySize()))
     .route('/', createSessionRoutes(dependencies))
     .use(requireAdministrator(dependencies))
+    .get('/', renderOverview)
+    .route('/inspections', createInspectionRoutes(dependencies))
+    .route('/violations', createViolationRoutes(dependencies))
+    .route('/sites', siteRoutes)
+    .route('/notifications', createNotificationRoutes(dependencies))
+    .route('/reports', createReportRoutes(dependencies))
+    .route('/export', createExportRoutes(dependencies))
+    .route('/map', createMapRoutes(dependencies))
     .route('/schedules', createScheduleRoutes(dependencies))
     .route('/library', libraryRoutes)
     .route('/types', typeRoutes)

@@ -22,9 +22,15 @@ type FilterBarProps = { url: string; placeholder: string; children?: Child }
 
 /** A search field named `q`, followed by `children`. Each field shows the query parameter of its name in `url`. */
 export function FilterBar({ url, placeholder, children }: FilterBarProps): JSX.Element {
-  const values = Object.fromEntries(new URL(url).searchParams)
+  const { pathname, searchParams } = new URL(url)
   return (
-    <Form state={{ values }} method="get" class="filter-bar" role="search">
+    <Form
+      state={{ values: Object.fromEntries(searchParams) }}
+      method="get"
+      action={pathname}
+      class="filter-bar"
+      role="search"
+    >
       <TextField name="q" label="Search" type="search" placeholder={placeholder} />
       {children}
       <Button icon={Search}>Search</Button>

@@ -40,7 +40,8 @@ export async function receiveUpload(
   const parser = busboy({
     headers: { 'content-type': contentType },
     defParamCharset: 'utf8',
-    limits: { files: 1, fileSize: maxBytes, fields: MAX_FIELD_COUNT, fieldSize: MAX_FIELD_BYTES }
+    // busboy treats a file of exactly `fileSize` bytes as truncated.
+    limits: { files: 1, fileSize: maxBytes + 1, fields: MAX_FIELD_COUNT, fieldSize: MAX_FIELD_BYTES }
   })
   parser.on('field', (name, value) => (upload.values[name] = value))
   parser.on('file', (_name, stream, { filename }) => {
@@ -58,6 +59,7 @@ export async function receiveUpload(
     await pipeline(Readable.from(body), parser)
     await pendingWrite
   } catch (error) {
+    await Promise.allSettled([pendingWrite])
     await mediaStore.remove(key)
     throw error
   }

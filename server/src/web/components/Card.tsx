@@ -16,7 +16,8 @@ export function Card({ title, actions, children }: { title?: string; actions?: C
 }
 
 /** Entries whose value is null, undefined or an empty string are omitted. */
-export function DescriptionList({ entries }: { entries: [label: string, value: Child][] }): JSX.Element {
+export function DescriptionList({ entries }: { entries: [label: string, value: Child][] }): JSX.Element | null {
+  if (entries.length === 0) return null
   return (
     <dl class="description-list">
       {entries

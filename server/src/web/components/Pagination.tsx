@@ -4,9 +4,9 @@ import { formatNumber } from './formatting'
 import { type Page, PAGE_SIZE } from './paging'
 
 function getPageHref(url: string, pageNumber: number, fragment: string): string {
-  const { searchParams } = new URL(url)
+  const { pathname, searchParams } = new URL(url)
   searchParams.set('page', String(pageNumber))
-  return `?${searchParams.toString()}${fragment}`
+  return `${pathname}?${searchParams.toString()}${fragment}`
 }
 
 type PaginationProps = {
