@@ -19,17 +19,28 @@ async function setUpTeam(): Promise<{ scenario: Scenario; inspectionId: string; 
   const scenario = await insertScenario(server.database)
   const colleague = await insertUser(server.database, scenario.agency, { displayName: 'Linh Tran' })
 
-  return { scenario, inspectionId: scenario.inspection.id, dana: await startPhone(scenario.inspector), linh: await startPhone(colleague) }
+  return {
+    scenario,
+    inspectionId: scenario.inspection.id,
+    dana: await startPhone(scenario.inspector),
+    linh: await startPhone(colleague)
+  }
 }
 
 test('the assignee’s edit and the office’s new date are both kept', async () => {
   const { scenario, inspectionId, dana } = await setUpTeam()
   await addNote(dana, scenario, 'Gate code 4411')
-  await changeInOffice(server, scenario.inspection, (transaction, locked) => rescheduleInspection(transaction, locked, '2099-01-01'))
+  await changeInOffice(server, scenario.inspection, (transaction, locked) =>
+    rescheduleInspection(transaction, locked, '2099-01-01')
+  )
 
   await dana.sync()
 
-  expect(await dana.getInspection(inspectionId)).toMatchObject({ scheduledDate: '2099-01-01', notes: [{ text: 'Gate code 4411' }], syncState: 'synced' })
+  expect(await dana.getInspection(inspectionId)).toMatchObject({
+    scheduledDate: '2099-01-01',
+    notes: [{ text: 'Gate code 4411' }],
+    syncState: 'synced'
+  })
 })
 
 test('a second phone’s Start of an inspection already started succeeds without a message', async () => {
@@ -52,7 +63,10 @@ test('a past assignee’s findings arrive under their name, but their Submit doe
   await linh.sync()
 
   expect(await dana.getInspection(inspectionId)).toBeUndefined()
-  expect(await linh.getInspection(inspectionId)).toMatchObject({ status: 'assigned', violations: [{ comment: 'Two open drums', authorId: dana.userId }] })
+  expect(await linh.getInspection(inspectionId)).toMatchObject({
+    status: 'assigned',
+    violations: [{ comment: 'Two open drums', authorId: dana.userId }]
+  })
 })
 
 test('a past assignee’s edit of a record that the new assignee wrote stays in their Sync Queue', async () => {
@@ -65,7 +79,9 @@ test('a past assignee’s edit of a record that the new assignee wrote stays in 
 
   await dana.sync()
 
-  expect(await listQueueEntries(dana.database)).toMatchObject([{ isRefused: true, content: expect.stringContaining('Seen by Dana') }])
+  expect(await listQueueEntries(dana.database)).toMatchObject([
+    { isRefused: true, content: expect.stringContaining('Seen by Dana') }
+  ])
 })
 
 test('after a reassignment from A to B and back while A is offline, A keeps the findings and can submit again', async () => {
@@ -79,8 +95,14 @@ test('after a reassignment from A to B and back while A is offline, A keeps the 
   await linh.sync()
 
   await dana.sync()
-  expect(await listMessages(dana.database)).toMatchObject([{ text: expect.stringContaining('Start, Complete and Submit were undone') }])
-  expect(await dana.getInspection(inspectionId)).toMatchObject({ status: 'assigned', notes: [{ text: 'Back to Dana' }], violations: [{ comment: 'Two open drums' }] })
+  expect(await listMessages(dana.database)).toMatchObject([
+    { text: expect.stringContaining('Start, Complete and Submit were undone') }
+  ])
+  expect(await dana.getInspection(inspectionId)).toMatchObject({
+    status: 'assigned',
+    notes: [{ text: 'Back to Dana' }],
+    violations: [{ comment: 'Two open drums' }]
+  })
 
   await finishInspection(dana, scenario)
   await dana.sync()
@@ -115,9 +137,13 @@ test('a supervisor can reassign a colleague’s inspection twice without a downl
 test('work on an inspection that the office cancelled stays readable on the phone', async () => {
   const { scenario, dana } = await setUpTeam()
   await addNote(dana, scenario, 'Gate code 4411')
-  await changeInOffice(server, scenario.inspection, (transaction, locked) => cancelInspection(transaction, locked, new Date()))
+  await changeInOffice(server, scenario.inspection, (transaction, locked) =>
+    cancelInspection(transaction, locked, new Date())
+  )
 
   await dana.sync()
 
-  expect(await listQueueEntries(dana.database)).toMatchObject([{ content: 'Gate code 4411', errorMessage: expect.stringContaining('The office cancelled this inspection.') }])
+  expect(await listQueueEntries(dana.database)).toMatchObject([
+    { content: 'Gate code 4411', errorMessage: expect.stringContaining('The office cancelled this inspection.') }
+  ])
 })

@@ -12,7 +12,13 @@ import { listInspectionIds } from '@/database/queries/inspections'
 import { inspections, parcels, sites } from '../../server/src/database/schema'
 import { rescheduleInspection } from '../../server/src/modules/inspections/changeInspection'
 import { createInspections } from '../../server/src/modules/inspections/createInspections'
-import { describeSubmission, insertInspection, insertScenario, insertSite, insertViolation } from '../../server/test/factories'
+import {
+  describeSubmission,
+  insertInspection,
+  insertScenario,
+  insertSite,
+  insertViolation
+} from '../../server/test/factories'
 import { eq, sql } from '../../server/test/operators'
 import { expectPhoneToMatchServer } from './support/expectPhoneToMatchServer'
 import { addNote } from './support/phoneActions'
@@ -29,7 +35,13 @@ async function backUpDatabase(): Promise<() => Promise<unknown>> {
   onTestFinished(() => rm(backupDirectory, { recursive: true }))
   const backupPath = join(backupDirectory, 'backup.dump')
   const databaseOption = `--dbname=${server.config.databaseUrl}`
-  await run('pg_dump', [databaseOption, '--format=custom', '--table=public.*', '--exclude-table=public.spatial_ref_sys', `--file=${backupPath}`])
+  await run('pg_dump', [
+    databaseOption,
+    '--format=custom',
+    '--table=public.*',
+    '--exclude-table=public.spatial_ref_sys',
+    `--file=${backupPath}`
+  ])
 
   return () => run('pg_restore', [databaseOption, '--clean', '--if-exists', '--single-transaction', backupPath])
 }
@@ -41,7 +53,9 @@ test('a transaction that commits after a later one and after a download is in th
 
   await changeInOffice(server, lateInspection, async (openTransaction, lockedInspection) => {
     await rescheduleInspection(openTransaction, lockedInspection, '2099-02-02')
-    await changeInOffice(server, earlyInspection, (transaction, locked) => rescheduleInspection(transaction, locked, '2099-01-01'))
+    await changeInOffice(server, earlyInspection, (transaction, locked) =>
+      rescheduleInspection(transaction, locked, '2099-01-01')
+    )
     await phone.sync()
     expect(await phone.getInspection(earlyInspection.id)).toMatchObject({ scheduledDate: '2099-01-01' })
   })
@@ -65,17 +79,26 @@ test('after a database restore, the phone matches the backup and still delivers 
   await restoreDatabase()
   await phone.sync()
 
-  expect(await phone.getInspection(inspection.id)).toMatchObject({ notes: [{ text: 'In the backup' }, { text: 'Still in the outbox' }] })
+  expect(await phone.getInspection(inspection.id)).toMatchObject({
+    notes: [{ text: 'In the backup' }, { text: 'Still in the outbox' }]
+  })
   await expectPhoneToMatchServer(server, phone)
 })
 
 test('a site unchanged for a year arrives with its parcel and history when it gets an inspection', async () => {
   const { agency, inspector, libraryItem, references } = await insertScenario(database)
   const geometry = sql`st_multi(st_makeenvelope(-121.501, 38.499, -121.499, 38.501, 4326))`
-  const [parcel] = await database.insert(parcels).values({ agencyId: agency.id, apn: '014-220-031', address: '9 Mill Rd', geometry }).returning({ id: parcels.id })
+  const [parcel] = await database
+    .insert(parcels)
+    .values({ agencyId: agency.id, apn: '014-220-031', address: '9 Mill Rd', geometry })
+    .returning({ id: parcels.id })
   const site = await insertSite(database, agency, { name: 'Northgate Fuel', cersId: null, parcelId: parcel?.id })
   const atSite = { ...references, siteId: site.id }
-  await insertViolation(database, await insertInspection(database, agency, { ...atSite, ...describeSubmission('2020-06-01') }), libraryItem)
+  await insertViolation(
+    database,
+    await insertInspection(database, agency, { ...atSite, ...describeSubmission('2020-06-01') }),
+    libraryItem
+  )
   const phone = await startPhone(inspector)
 
   const inspection = await insertInspection(database, agency, atSite)
@@ -101,7 +124,11 @@ test('an edit made directly in the database reaches the phone', async () => {
 test('an inspection that is added and cancelled around an interrupted download leaves the phone', async () => {
   const { agency, inspector, inspection, references } = await insertScenario(database)
   const phone = await startPhone(inspector)
-  const newInspections = Array.from({ length: 501 }, () => ({ ...references, agencyId: agency.id, scheduledDate: '2099-03-03' }))
+  const newInspections = Array.from({ length: 501 }, () => ({
+    ...references,
+    agencyId: agency.id,
+    scheduledDate: '2099-03-03'
+  }))
   await database.transaction(transaction => createInspections(transaction, newInspections, 'schedule'))
   await phone.sync([null, 'drop_request'])
 

@@ -61,12 +61,20 @@ test('five requests that get 401 together make one refresh', async () => {
 test('a value whose choice the office removed during the inspection is still submitted', async () => {
   const scenario = await insertScenario(database)
   const { agency, inspection, inspector } = scenario
-  const field = await insertFieldDefinition(database, agency, { key: 'consent', type: 'choice', choices: ['Verbal', 'Written'], required: true })
+  const field = await insertFieldDefinition(database, agency, {
+    key: 'consent',
+    type: 'choice',
+    choices: ['Verbal', 'Written'],
+    required: true
+  })
   const phone = await startPhone(inspector)
   await setFieldValue(phone.dependencies, { inspectionId: inspection.id, defId: field.id, value: 'Verbal' })
   await finishInspection(phone, scenario)
 
-  await database.update(fieldDefinitions).set({ choices: ['Written'] }).where(eq(fieldDefinitions.id, field.id))
+  await database
+    .update(fieldDefinitions)
+    .set({ choices: ['Written'] })
+    .where(eq(fieldDefinitions.id, field.id))
   await phone.sync()
 
   expect(await phone.getInspection(inspection.id)).toMatchObject({ status: 'submitted', syncState: 'synced' })
@@ -97,10 +105,16 @@ test('a Submit whose score differs from the server’s is refused, and succeeds 
   await finishInspection(phone, scenario)
   await database.update(libraryItems).set({ points: 7 }).where(eq(libraryItems.id, libraryItem.id))
   await phone.sync()
-  expect(await listMessages(phone.database)).toMatchObject([{ title: 'Submit wasn’t accepted for Alder Plating Works' }])
+  expect(await listMessages(phone.database)).toMatchObject([
+    { title: 'Submit wasn’t accepted for Alder Plating Works' }
+  ])
 
   await finishInspection(phone, scenario)
   await phone.sync()
 
-  expect(await phone.getInspection(inspection.id)).toMatchObject({ status: 'submitted', score: 93, syncState: 'synced' })
+  expect(await phone.getInspection(inspection.id)).toMatchObject({
+    status: 'submitted',
+    score: 93,
+    syncState: 'synced'
+  })
 })

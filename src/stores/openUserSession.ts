@@ -1,3 +1,5 @@
+import once from 'lodash/once'
+
 import { openDatabase } from '@/database/openDatabase'
 import { getDatabaseName } from '@/domain/entities/userFiles'
 import type { AuthApi, TokenStore } from '@/domain/ports/AuthApi'
@@ -46,5 +48,5 @@ export async function openUserSession(services: Services, options: Options): Pro
     await database.close()
   }
 
-  return { dependencies, syncStore, tokenStore, close }
+  return { dependencies, syncStore, tokenStore, close: once(close) }
 }

@@ -36,6 +36,7 @@ export function getSessionStatus({ isRestoring, userSession, isExpired, hasSynce
 /** `onDataChange` is called whenever a sync cycle writes to the database. */
 export function createSessionStore(services: Services, onDataChange: () => void): StoreApi<SessionState> {
   const authApi = createAuthApi(services.apiUrl)
+  let lastSignOut: Promise<void> = Promise.resolve()
 
   return createStore<SessionState>((set, get) => {
     async function open(session: StoredSession): Promise<void> {
@@ -68,6 +69,8 @@ export function createSessionStore(services: Services, onDataChange: () => void)
       },
 
       signIn: async () => {
+        // A sign-out that is still deleting data would delete the new session's too.
+        await Promise.allSettled([lastSignOut])
         const session = await signIn({ ...services, authApi }, { isFirstSignIn: !get().hasSynced })
         if (!session) return
 
@@ -94,8 +97,8 @@ export function createSessionStore(services: Services, onDataChange: () => void)
         const tokens = userSession.tokenStore.getTokens()
         // Not awaited: sign-out works offline, and the tokens are deleted from the phone either way.
         if (tokens) authApi.revokeTokens(tokens).catch(() => undefined)
-        await userSession.close()
-        await deleteUserData(services, userId)
+        lastSignOut = userSession.close().then(() => deleteUserData(services, userId))
+        await lastSignOut
       }
     }
   })

@@ -17,10 +17,20 @@ export async function addNote({ dependencies }: TestPhone, { inspection }: Scena
 }
 
 export async function takePhoto({ dependencies }: TestPhone, { inspection }: Scenario): Promise<void> {
-  await addPhoto(dependencies, { inspectionId: inspection.id, photoId: randomUUID(), sourceUri: SAMPLE_IMAGE_URI, caption: 'Open drums', coordinates: null })
+  await addPhoto(dependencies, {
+    inspectionId: inspection.id,
+    photoId: randomUUID(),
+    sourceUri: SAMPLE_IMAGE_URI,
+    caption: 'Open drums',
+    coordinates: null
+  })
 }
 
-export async function citeViolation({ dependencies }: TestPhone, { inspection, libraryItem }: Scenario, comment: string): Promise<void> {
+export async function citeViolation(
+  { dependencies }: TestPhone,
+  { inspection, libraryItem }: Scenario,
+  comment: string
+): Promise<void> {
   await saveViolation(dependencies, {
     inspectionId: inspection.id,
     libraryItemId: libraryItem.id,

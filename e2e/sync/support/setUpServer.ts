@@ -4,7 +4,10 @@ import { startTestServer, type TestServer } from '../../../server/test/testServe
 import { TestPhone } from './TestPhone'
 
 /** One server for a test file. `startPhone` signs a user in on a new phone, which lasts for the current test. */
-export async function setUpServer(): Promise<{ server: TestServer; startPhone: (user: { id: string }) => Promise<TestPhone> }> {
+export async function setUpServer(): Promise<{
+  server: TestServer
+  startPhone: (user: { id: string }) => Promise<TestPhone>
+}> {
   const server = await startTestServer()
   afterAll(server.stop)
 

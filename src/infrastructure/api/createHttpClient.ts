@@ -21,6 +21,9 @@ export function createHttpClient(apiUrl: string): SendRequest {
       throw toTransportError(requestName, error)
     })
 
+    // A proxy in front of the API can enforce its own size limit, and repeating the request would not help.
+    if (response.status === 413)
+      throw new ApiError(413, { code: 'payload_too_large', message: `${requestName} got status 413` })
     if (!isApiResponse(response)) {
       throw new AppError(
         'non_api_response',

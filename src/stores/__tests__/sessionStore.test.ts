@@ -187,6 +187,22 @@ describe('sign-out', () => {
     expect(await phone.services.fileStore.exists('users/user-dana')).toBe(false)
   })
 
+  test('does not delete the session of a sign-in that follows at once', async () => {
+    const { phone, store } = await launchWithQueuedPhoto()
+    let signIn: Promise<void> | undefined
+    const { remove } = phone.services.fileStore
+    phone.services.fileStore.remove = async path => {
+      signIn = store.getState().signIn()
+      await new Promise(resolve => setImmediate(resolve))
+      await remove(path)
+    }
+
+    await store.getState().signOut({ isDiscardConfirmed: true })
+    await signIn
+
+    expect(getSessionStatus((await launchApp(phone.services)).getState())).toBe('first_sync')
+  })
+
   test('revokes the tokens', async () => {
     const { phone, store } = await launchWithQueuedPhoto()
 

@@ -40,6 +40,8 @@ export async function drainOutbox(dependencies: UserDependencies, observer: Uplo
     const results = await uploadItems(dependencies, [firstItem, ...laterItems], observer.onUploadProgress).finally(() =>
       observer.onUploadProgress(null)
     )
+    if (results.length === 0) throw new Error(`The batch response has no result for itemId ${firstItem.id}`)
+
     const isOnline = await network.isOnline()
     // Losing the connection during a request is not an attempt.
     await recordUploadResults(

@@ -65,6 +65,16 @@ describe('a refused field edit', () => {
     expect(await phone.listQueue()).toHaveLength(expectedCount)
   })
 
+  test('a 413 from a proxy is a refusal too', async () => {
+    const phone = await setUpSyncTest()
+    await phone.addPhoto('photo-1')
+    phone.api.enqueueResponses('POST /photos', { status: 413, body: '<h1>Too large</h1>', isFromApi: false })
+
+    await phone.runCycle()
+
+    expect(await phone.listQueue()).toMatchObject([{ isRefused: true }])
+  })
+
   test('a refused photo is marked failed', async () => {
     const phone = await setUpSyncTest()
     await phone.addPhoto('photo-1')
