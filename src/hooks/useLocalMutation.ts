@@ -10,14 +10,14 @@ import { useUserSession } from './useSession'
  * It schedules a sync cycle, unless `isEdit` is false because the use case adds nothing to the outbox.
  */
 export function useLocalMutation<Input = void, Result = void>(
-  useCase: (dependencies: UserSession['dependencies'], input: Input) => Promise<Result>,
+  write: (dependencies: UserSession['dependencies'], input: Input) => Promise<Result>,
   { isEdit = true }: { isEdit?: boolean } = {}
 ): UseMutationResult<Result, Error, Input> {
   const { dependencies, syncStore } = useUserSession()
   const queryClient = useQueryClient()
 
   return useMutation({
-    mutationFn: (input: Input) => useCase(dependencies, input),
+    mutationFn: (input: Input) => write(dependencies, input),
     // Also after a failure: a use case that adds several photos may have saved some of them.
     onSettled: async () => {
       if (isEdit) syncStore.setState(({ editCount }) => ({ editCount: editCount + 1 }))

@@ -25,9 +25,7 @@ export function createApi({ apiUrl, authApi, fileStore, tokenStore, sessionSigna
   const authorize = createAuthorizer(authApi, tokenStore)
 
   function request<Body>(config: AxiosRequestConfig): Promise<Body> {
-    return authorize(headers =>
-      sendRequest({ ...config, headers: { ...config.headers, ...headers }, signal: config.signal ?? sessionSignal })
-    )
+    return authorize(headers => sendRequest({ ...config, headers, signal: config.signal ?? sessionSignal }))
   }
 
   function downloadFile({ urlPath, signal = sessionSignal, ...options }: FileRequest): Promise<void> {
@@ -65,8 +63,6 @@ export function createApi({ apiUrl, authApi, fileStore, tokenStore, sessionSigna
       method: 'POST',
       url: '/photos',
       data: form,
-      // Without it axios labels the body as URL-encoded on React Native. The platform adds the boundary.
-      headers: { 'Content-Type': 'multipart/form-data' },
       timeout: TRANSFER_TIMEOUT_MS,
       onUploadProgress: ({ progress }) => onProgress(progress ?? 0)
     })
