@@ -20,6 +20,11 @@ export function createApp(dependencies: Dependencies): Hono {
   app.use(logRequests(logger))
   if (config.corsOrigins.length > 0)
     app.use(cors({ origin: config.corsOrigins, exposeHeaders: ['X-Request-Id'], maxAge: 600 }))
+  // Otherwise iOS writes API responses to its URL cache, where sign-out cannot delete them.
+  app.get('*', async (context, next) => {
+    await next()
+    if (!context.res.headers.has('Cache-Control')) context.res.headers.set('Cache-Control', 'no-store')
+  })
   // Uploads are answered in a few bytes, which compression would only delay.
   app.get('*', compress())
 

@@ -65,6 +65,6 @@ export async function removePhotoFiles(mediaStore: MediaStore, photoKey: string)
 export async function sendPhotoFile(context: Context, mediaStore: MediaStore, key: string): Promise<Response> {
   return context.body(await mediaStore.read(key), 200, {
     'Content-Type': 'image/jpeg',
-    'Cache-Control': 'private, no-cache'
+    'Cache-Control': 'no-store'
   })
 }

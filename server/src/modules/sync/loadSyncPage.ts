@@ -30,8 +30,10 @@ function matchChangedSince(column: Column, sinceXid: string | null): SQL<boolean
 /** No transaction before `snapshotXmin` is still running, so the next download can start there without missing a late commit. */
 async function readPosition(transaction: Transaction, user: AppUser): Promise<{ epoch: string; snapshotXmin: string }> {
   const { rows } = await transaction.execute<{ epoch: string; snapshotXmin: string }>(sql`
-    select md5(concat_ws(':', extract(epoch from pg_postmaster_start_time()), 'inspections'::regclass::oid, ${user.id}::text)) as epoch,
-      pg_snapshot_xmin(pg_current_snapshot())::text as "snapshotXmin"`)
+    select
+      md5(concat_ws(':', extract(epoch from pg_postmaster_start_time()), oid, 'inspections'::regclass::oid, ${user.id}::text)) as epoch,
+      pg_snapshot_xmin(pg_current_snapshot())::text as "snapshotXmin"
+    from pg_database where datname = current_database()`)
   return getFirstRow(rows)
 }
 
