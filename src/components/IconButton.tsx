@@ -57,5 +57,5 @@ const useStyles = createStyles(colors => ({
   header: {},
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1 },
-  floating: { backgroundColor: colors.surface, ...FLOATING_SHADOW }
+  floating: { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1, ...FLOATING_SHADOW }
 }))

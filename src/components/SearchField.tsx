@@ -69,7 +69,7 @@ const useStyles = createStyles(colors => ({
   frame: { paddingLeft: SPACING.md, paddingRight: 0 },
   outlined: {},
   header: { backgroundColor: colors.headerControl, borderColor: colors.headerControl },
-  floating: { borderColor: colors.surface, ...FLOATING_SHADOW },
+  floating: { borderColor: colors.border, ...FLOATING_SHADOW },
   focused: { borderColor: colors.accent },
   headerFocused: { borderColor: colors.onHeaderSecondary },
   // The negative margins let the 48 pt targets overlap the frame's border.

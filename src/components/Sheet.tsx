@@ -1,10 +1,10 @@
 import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps, BottomSheetView } from '@gorhom/bottom-sheet'
 import { RADII, SPACING } from '@placard/core'
 import X from 'lucide-react-native/icons/x'
-import { type ReactElement, type ReactNode, useCallback, useRef, useState } from 'react'
+import { type ReactElement, type ReactNode, useCallback, useRef } from 'react'
 import { Modal, ScrollView, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { CONTENT_COLUMN, SCRIM_COLOR } from '@/constants/theme'
@@ -33,7 +33,8 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput, footer, child
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const sheetRef = useRef<BottomSheet>(null)
-  const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height)
+  const maxHeight = useWindowDimensions().height - insets.top - TOP_CLEARANCE
+  const keyboardHeight = useKeyboardState(({ height, isVisible }) => (isVisible ? height : 0))
   const closeSheet = () => sheetRef.current?.close()
 
   const renderBackdrop = useCallback(
@@ -55,54 +56,47 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput, footer, child
 
   return (
     <Modal aria-label={title} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={closeSheet}>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
-        <GestureHandlerRootView
-          style={styles.fill}
-          onLayout={event => setContainerHeight(event.nativeEvent.layout.height)}
+      <GestureHandlerRootView style={styles.fill}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          backdropComponent={renderBackdrop}
+          backgroundComponent={null}
+          handleComponent={SheetHandle}
+          enableContentPanningGesture={false}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
+          enablePanDownToClose={!hasUnsavedInput}
+          onClose={onClose}
         >
-          <BottomSheet
-            ref={sheetRef}
-            accessible={false}
-            accessibilityRole="none"
-            accessibilityLabel={null}
-            backdropComponent={renderBackdrop}
-            backgroundComponent={null}
-            handleComponent={SheetHandle}
-            enableContentPanningGesture={false}
-            enableOverDrag={false}
-            enablePanDownToClose={!hasUnsavedInput}
-            onClose={onClose}
-          >
-            <BottomSheetView>
-              <View
-                onAccessibilityEscape={closeSheet}
-                style={[
-                  styles.body,
-                  { maxHeight: containerHeight - insets.top - TOP_CLEARANCE, paddingBottom: insets.bottom }
-                ]}
-              >
-                <Row style={styles.header}>
-                  <View style={styles.fill}>
-                    <Text role="heading" variant="heading">
-                      {title}
+          <BottomSheetView>
+            <View
+              onAccessibilityEscape={closeSheet}
+              style={[styles.body, { maxHeight, paddingBottom: Math.max(insets.bottom, keyboardHeight) }]}
+            >
+              <Row style={styles.header}>
+                <View style={styles.fill}>
+                  <Text role="heading" variant="heading">
+                    {title}
+                  </Text>
+                  {subtitle ? (
+                    <Text variant="secondary" color="textSecondary" numberOfLines={3}>
+                      {subtitle}
                     </Text>
-                    {subtitle ? (
-                      <Text variant="secondary" color="textSecondary" numberOfLines={3}>
-                        {subtitle}
-                      </Text>
-                    ) : null}
-                  </View>
-                  <IconButton icon={X} label="Close" onPress={closeSheet} />
-                </Row>
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                  {children}
-                </ScrollView>
-                {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
-              </View>
-            </BottomSheetView>
-          </BottomSheet>
-        </GestureHandlerRootView>
-      </KeyboardAvoidingView>
+                  ) : null}
+                </View>
+                <IconButton icon={X} label="Close" onPress={closeSheet} />
+              </Row>
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+              {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+      </GestureHandlerRootView>
     </Modal>
   )
 }

@@ -10,13 +10,15 @@ import { dismissMessage } from '@/domain/useCases/outbox/dismissMessage'
 import { useLocalMutation } from '@/hooks/useLocalMutation'
 import { useLocalQuery } from '@/hooks/useLocalQuery'
 
-/** The changes that the server undid. Each stays until the user dismisses it. */
-export function MessageList(): ReactElement {
+/** The changes that the server undid, on one inspection or on all. Each stays until the user dismisses it. */
+export function MessageList({ inspectionId }: { inspectionId?: string }): ReactElement {
   const { data: messages = [] } = useLocalQuery(['messages'], listMessages)
   const dismissal = useLocalMutation(dismissMessage, { isEdit: false })
+  const visibleMessages = messages.filter(message => !inspectionId || message.inspectionId === inspectionId)
+
   return (
     <View style={styles.list}>
-      {messages.map(({ id, title, text }) => (
+      {visibleMessages.map(({ id, title, text }) => (
         <View key={id} style={styles.message}>
           <Banner
             variant="card"
@@ -34,5 +36,5 @@ export function MessageList(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg },
-  message: { paddingBottom: 10 }
+  message: { paddingVertical: SPACING.xs }
 })

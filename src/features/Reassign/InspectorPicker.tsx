@@ -10,16 +10,26 @@ import type { Inspector } from '@/domain/entities/records'
 import { createSearchPredicate } from '@/utils/createSearchPredicate'
 import { formatNumber, joinParts } from '@/utils/format'
 
-type InspectorPickerProps = { inspectors: Inspector[]; selectedId: string | null; onSelect: (id: string) => void }
+type InspectorPickerProps = {
+  inspectors: Inspector[]
+  selectedId: string | null
+  onSelect: (id: string) => void
+  onSearchFocus: () => void
+}
 
-export function InspectorPicker({ inspectors, selectedId, onSelect }: InspectorPickerProps): ReactElement {
+export function InspectorPicker({
+  inspectors,
+  selectedId,
+  onSelect,
+  onSearchFocus
+}: InspectorPickerProps): ReactElement {
   const [query, setQuery] = useState('')
   const matchesQuery = createSearchPredicate(query)
   const matches = inspectors.filter(({ displayName }) => matchesQuery(displayName))
 
   return (
     <>
-      <SearchField placeholder="Search inspectors" value={query} onChangeText={setQuery} />
+      <SearchField placeholder="Search inspectors" value={query} onChangeText={setQuery} onFocus={onSearchFocus} />
       {matches.length > 0 ? (
         <View role="radiogroup" aria-label="Inspectors">
           {matches.map(({ id, displayName, role, openInspectionCount }) => (

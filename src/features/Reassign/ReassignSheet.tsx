@@ -2,6 +2,8 @@ import { MAX_SHORT_TEXT_LENGTH } from '@placard/core'
 import sortBy from 'lodash/sortBy'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { type ReactElement, useEffect, useState } from 'react'
+import { Keyboard } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
@@ -42,6 +44,9 @@ function ReassignForm({ detail, onClose }: { detail: InspectionDetail; onClose: 
   const reassignment = useLocalMutation(reassignInspection)
   const [targetId, setTargetId] = useState<string | null>(null)
   const [reason, setReason] = useState('')
+  const [lastFocusedInput, setLastFocusedInput] = useState<'search' | 'reason' | null>(null)
+  // The keyboard and the footer together would leave no room for the search results.
+  const isSearching = useKeyboardState(state => state.isVisible) && lastFocusedInput === 'search'
 
   const { inspection, settings } = detail
   const candidates = sortBy(
@@ -50,6 +55,11 @@ function ReassignForm({ detail, onClose }: { detail: InspectionDetail; onClose: 
   )
   const target = candidates.find(({ id }) => id === targetId)
   const isOwnInspection = inspection.assignedUserId === settings.user.id
+
+  function selectTarget(id: string) {
+    Keyboard.dismiss()
+    setTargetId(id)
+  }
 
   function reassignTo({ id, displayName }: Inspector) {
     reassignment.mutate(
@@ -72,28 +82,36 @@ function ReassignForm({ detail, onClose }: { detail: InspectionDetail; onClose: 
       hasUnsavedInput={reason !== ''}
       onClose={onClose}
       footer={
-        <>
-          {reassignment.error ? (
-            <Banner variant="card" tone="danger" icon={CircleAlert} title={getErrorMessage(reassignment.error)} />
-          ) : null}
-          <TextField
-            label="Reason"
-            placeholder="Optional"
-            value={reason}
-            maxLength={MAX_SHORT_TEXT_LENGTH}
-            enterKeyHint="done"
-            onChangeText={setReason}
-          />
-          <Button
-            label={target ? `Reassign to ${target.displayName}` : 'Choose an inspector'}
-            isDisabled={!target}
-            isLoading={reassignment.isPending}
-            onPress={() => target && reassignTo(target)}
-          />
-        </>
+        isSearching ? null : (
+          <>
+            {reassignment.error ? (
+              <Banner variant="card" tone="danger" icon={CircleAlert} title={getErrorMessage(reassignment.error)} />
+            ) : null}
+            <TextField
+              label="Reason"
+              placeholder="Optional"
+              value={reason}
+              maxLength={MAX_SHORT_TEXT_LENGTH}
+              enterKeyHint="done"
+              onChangeText={setReason}
+              onFocus={() => setLastFocusedInput('reason')}
+            />
+            <Button
+              label={target ? `Reassign to ${target.displayName}` : 'Choose an inspector'}
+              isDisabled={!target}
+              isLoading={reassignment.isPending}
+              onPress={() => target && reassignTo(target)}
+            />
+          </>
+        )
       }
     >
-      <InspectorPicker inspectors={candidates} selectedId={targetId} onSelect={setTargetId} />
+      <InspectorPicker
+        inspectors={candidates}
+        selectedId={targetId}
+        onSelect={selectTarget}
+        onSearchFocus={() => setLastFocusedInput('search')}
+      />
     </Sheet>
   )
 }
