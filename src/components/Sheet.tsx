@@ -4,10 +4,10 @@ import X from 'lucide-react-native/icons/x'
 import { type ReactElement, type ReactNode, useCallback, useRef } from 'react'
 import { Modal, ScrollView, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { CONTENT_COLUMN, SCRIM_COLOR } from '@/constants/theme'
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight'
 import { createStyles } from '@/hooks/useTheme'
 
 import { IconButton } from './IconButton'
@@ -34,7 +34,7 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput, footer, child
   const insets = useSafeAreaInsets()
   const sheetRef = useRef<BottomSheet>(null)
   const maxHeight = useWindowDimensions().height - insets.top - TOP_CLEARANCE
-  const keyboardHeight = useKeyboardState(({ height, isVisible }) => (isVisible ? height : 0))
+  const keyboardHeight = useKeyboardHeight()
   const closeSheet = () => sheetRef.current?.close()
 
   const renderBackdrop = useCallback(

@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { SectionLabel } from '@/components/SectionLabel'
 import { CONTENT_COLUMN } from '@/constants/theme'
 import { useSyncRefreshControl } from '@/features/SyncQueue/useSyncRefreshControl'
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight'
 import { useToday } from '@/hooks/useToday'
 import { createSearchPredicate } from '@/utils/createSearchPredicate'
 import { formatNumber, joinParts } from '@/utils/format'
@@ -25,6 +26,7 @@ export function InspectionList({ inspections, sortKey, query }: InspectionListPr
   const today = useToday()
   const { filter } = useListCriteria()
   const refreshControl = useSyncRefreshControl()
+  const keyboardHeight = useKeyboardHeight()
   const listRef = useRef<FlashListRef<ListItem>>(null)
   useScrollToTop(listRef)
 
@@ -43,7 +45,7 @@ export function InspectionList({ inspections, sortKey, query }: InspectionListPr
       <ScrollView
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        contentContainerStyle={styles.empty}
+        contentContainerStyle={[styles.empty, { paddingBottom: keyboardHeight }]}
       >
         <MessageList />
         <ListEmptyState query={query} />

@@ -1,4 +1,5 @@
-import type { ErrorBoundaryProps } from 'expo-router'
+import { type ErrorBoundaryProps, router } from 'expo-router'
+import { StatusBar } from 'expo-status-bar'
 import LifeBuoy from 'lucide-react-native/icons/life-buoy'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import type { ReactElement } from 'react'
@@ -11,8 +12,15 @@ import { ScreenHeader } from '@/components/ScreenHeader'
 
 /** Replaces the app after a render error. It reads and writes no storage, so it cannot lose work or fail the same way. */
 export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  // A launch by link would otherwise return to the screen that failed.
+  function reopenApp() {
+    router.replace('/')
+    void retry()
+  }
+
   return (
     <ColorSchemeProvider>
+      <StatusBar style="light" />
       <Screen>
         <ScreenHeader title="Placard" />
         <ScrollView contentContainerStyle={styles.content}>
@@ -21,7 +29,7 @@ export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactElement {
             tone="warning"
             title="Something went wrong"
             message="Everything you saved is still on this phone. If this keeps happening, leave the app installed and tell your administrator."
-            action={{ label: 'Reopen Placard', variant: 'primary', icon: RefreshCw, onPress: () => void retry() }}
+            action={{ label: 'Reopen Placard', variant: 'primary', icon: RefreshCw, onPress: reopenApp }}
           />
         </ScrollView>
       </Screen>
