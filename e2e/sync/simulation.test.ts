@@ -5,7 +5,7 @@ import { startTestServer } from '../../server/test/testServer'
 import { expectDeliveryGuarantee } from './simulation/assertions'
 import { listRunEvents } from './simulation/listRunEvents'
 import { discardRefusedItems, recoverNetwork } from './simulation/recovery'
-import { runStep, turnsArbitrary, type Turn } from './simulation/steps'
+import { runCheckedStep, turnsArbitrary, type Turn } from './simulation/steps'
 import { createWorld } from './simulation/World'
 
 const seed = readIntegerVariable('SIMULATION_SEED', 1)
@@ -30,7 +30,7 @@ async function runSimulation(turns: Turn[]): Promise<string[]> {
     for (const { phoneIndex, steps } of turns) {
       const phone = world.phones[phoneIndex]
       if (!phone) throw new Error(`phoneIndex ${phoneIndex} does not exist`)
-      for (const step of steps) await runStep(world, phone, step)
+      for (const step of steps) await runCheckedStep(world, phone, step)
     }
 
     await recoverNetwork(world)

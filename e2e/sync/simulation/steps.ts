@@ -1,10 +1,12 @@
 import * as fc from 'fast-check'
 import { expect } from 'vitest'
 
+import { countOutboxItems } from '@/database/queries/outbox'
 import { getErrorMessage } from '@/domain/entities/errorMessages'
 import { AppError } from '@/domain/entities/errors'
 
 import { revokeUserSessions } from '../../../server/src/modules/auth/appSessions'
+import { expectPhoneToMatchServer } from '../support/expectPhoneToMatchServer'
 import { expireAccessTokens } from '../support/serverActions'
 import { NETWORK_FAULTS, type Fault } from '../support/startFaultyProxy'
 import type { TestPhone } from '../support/TestPhone'
@@ -22,10 +24,12 @@ type RequestEvent =
   | ({ type: 'office' } & OfficeStep)
   | { type: 'crash'; statementCount: number }
 
+type SyncStep = { type: 'sync'; trigger: 'sync' | 'syncNow' | 'retryAll'; events: RequestEvent[] }
+
 type PhoneStep =
   | ({ type: 'user' } & UserStep)
   | ({ type: 'office' } & OfficeStep)
-  | { type: 'sync'; trigger: 'sync' | 'syncNow' | 'retryAll'; events: RequestEvent[] }
+  | SyncStep
   | { type: 'jump_clock'; offsetMs: number }
   | { type: 'restart' | 'expire_access_token' | 'revoke_session' | 'sign_in' | 'toggle_connection' }
 
@@ -85,7 +89,7 @@ const phoneStepArbitrary = pickWeighted<PhoneStep>(
     fc.record({
       type: fc.constant('sync'),
       trigger: fc.constantFrom('syncNow', 'syncNow', 'sync', 'retryAll'),
-      events: fc.array(requestEventArbitrary, { maxLength: 4 })
+      events: pickWeighted([1, fc.constant([])], [3, fc.array(requestEventArbitrary, { maxLength: 3 })])
     })
   ],
   [3, officeStepArbitrary],
@@ -133,13 +137,7 @@ export async function runStep(world: World, phone: TestPhone, step: PhoneStep): 
     case 'office':
       return runOfficeAction(world, pickOfficeTarget(world, step), step)
     case 'sync':
-      await phone.sync(
-        step.events.map(event => createFault(world, phone, event)),
-        step.trigger
-      )
-      if (phone.statementCountUntilCrash !== null) return phone.restart()
-      // A cycle reports every error that is not an `AppError` with this sentence.
-      return expect(phone.userSession.syncStore.getState().errorMessage).not.toBe(getErrorMessage(new Error()))
+      return runSync(world, phone, step)
     case 'jump_clock':
       return device.setState({ clockOffsetMs: device.getState().clockOffsetMs + step.offsetMs })
     case 'restart':
@@ -152,6 +150,28 @@ export async function runStep(world: World, phone: TestPhone, step: PhoneStep): 
       return signInIfPossible(phone)
     case 'toggle_connection':
       return device.setState({ isOnline: !device.getState().isOnline })
+  }
+}
+
+async function runSync(world: World, phone: TestPhone, { events, trigger }: SyncStep): Promise<void> {
+  await phone.sync(
+    events.map(event => createFault(world, phone, event)),
+    trigger
+  )
+  if (phone.statementCountUntilCrash !== null) return phone.restart()
+
+  // A cycle reports every error that is not an `AppError` with this sentence.
+  expect(phone.userSession.syncStore.getState().errorMessage).not.toBe(getErrorMessage(new Error()))
+}
+
+/** Checks after every undisturbed cycle too, because a later full download would hide a phone that had diverged. */
+export async function runCheckedStep(world: World, phone: TestPhone, step: PhoneStep): Promise<void> {
+  await runStep(world, phone, step)
+  if (step.type !== 'sync' || step.events.length > 0) return
+
+  const { errorMessage, isOnline } = phone.userSession.syncStore.getState()
+  if (isOnline && errorMessage === null && (await countOutboxItems(phone.database)) === 0) {
+    await expectPhoneToMatchServer(world.server, phone)
   }
 }
 
