@@ -67,6 +67,12 @@ export const inspections = pgTable(
     index('inspections_open_index')
       .on(table.agencyId, table.assignedUserId)
       .where(sql`${table.submittedAt} is null and ${table.cancelledAt} is null`),
+    index('inspections_open_date_index')
+      .on(table.agencyId, table.scheduledDate)
+      .where(sql`${table.submittedAt} is null and ${table.cancelledAt} is null`),
+    index('inspections_cancelled_index')
+      .on(table.agencyId, table.scheduledDate)
+      .where(sql`${table.cancelledAt} is not null`),
     index().on(table.agencyId, table.submittedAt),
     index().on(table.agencyId, table.scheduledDate),
     index().on(table.agencyId, table.inspectedOn),

@@ -47,6 +47,7 @@ export const sites = pgTable(
     index().on(table.ownerContactId),
     index().using('gin', table.name.op('gin_trgm_ops')),
     index().using('gin', table.businessName.op('gin_trgm_ops')),
+    index().using('gin', table.city.op('gin_trgm_ops')),
     index().using('gin', table.address.op('gin_trgm_ops'))
   ]
 )

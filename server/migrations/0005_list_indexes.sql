@@ -1,0 +1,3 @@
+CREATE INDEX "inspections_open_date_index" ON "inspections" USING btree ("agency_id","scheduled_date") WHERE "inspections"."submitted_at" is null and "inspections"."cancelled_at" is null;--> statement-breakpoint
+CREATE INDEX "inspections_cancelled_index" ON "inspections" USING btree ("agency_id","scheduled_date") WHERE "inspections"."cancelled_at" is not null;--> statement-breakpoint
+CREATE INDEX "sites_city_index" ON "sites" USING gin ("city" gin_trgm_ops);
