@@ -89,7 +89,7 @@ const phoneStepArbitrary = pickWeighted<PhoneStep>(
     fc.record({
       type: fc.constant('sync'),
       trigger: fc.constantFrom('syncNow', 'syncNow', 'sync', 'retryAll'),
-      events: pickWeighted([1, fc.constant([])], [3, fc.array(requestEventArbitrary, { maxLength: 3 })])
+      events: pickWeighted<RequestEvent[]>([1, fc.constant([])], [3, fc.array(requestEventArbitrary, { maxLength: 3 })])
     })
   ],
   [3, officeStepArbitrary],
