@@ -121,6 +121,7 @@ export function BrowserMapView(props: MapViewProps): ReactElement {
     if (loadedMap && camera !== appliedCameraRef.current) {
       appliedCameraRef.current = camera
       moveCamera(loadedMap, camera, CAMERA_ANIMATION_MS)
+      lastViewRef.current = camera
     }
   }, [loadedMap, camera])
 

@@ -2,12 +2,16 @@ import Navigation from 'lucide-react-native/icons/navigation'
 import type { ReactElement } from 'react'
 
 import { Button } from '@/components/Button'
+import { IconButton } from '@/components/IconButton'
 import { showToast } from '@/components/Toast'
 import { useServices } from '@/services'
 
-type Props = { destination: { address: string; city: string | null; lat: number | null; lon: number | null } }
+type Props = {
+  destination: { address: string; city: string | null; lat: number | null; lon: number | null }
+  isIconOnly?: boolean
+}
 
-export function DirectionsButton({ destination: { address, city, lat, lon } }: Props): ReactElement {
+export function DirectionsButton({ destination: { address, city, lat, lon }, isIconOnly }: Props): ReactElement {
   const { externalLinks } = useServices()
 
   function openDirections() {
@@ -18,6 +22,9 @@ export function DirectionsButton({ destination: { address, city, lat, lon } }: P
       })
       .catch(() => showToast('This phone has no maps app.', 'error'))
   }
+
+  if (isIconOnly)
+    return <IconButton label="Directions" icon={Navigation} variant="secondary" onPress={openDirections} />
 
   return (
     <Button label="Directions" icon={Navigation} variant="secondary" isCompact isExpanded onPress={openDirections} />

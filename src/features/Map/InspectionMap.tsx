@@ -19,7 +19,7 @@ import { useServices } from '@/services'
 
 import { Attribution } from './Attribution'
 import { BasemapNotice } from './BasemapNotice'
-import { getInitialCamera, isBehindCard, LOCATION_ZOOM, STREET_ZOOM } from './camera'
+import { centerAboveCard, getInitialCamera, isBehindCard, LOCATION_ZOOM, STREET_ZOOM } from './camera'
 import { createPins, toLonLat } from './createPins'
 import { FilterButton } from './FilterButton'
 import { LayersSheet } from './LayersSheet'
@@ -85,7 +85,7 @@ export function InspectionMap({
     if (target.kind === 'pin') {
       select({ kind: 'site', siteId: target.id })
       const center = findSitePin(inspectionPins, target.id)?.pin.coordinates
-      if (center && viewport && isBehindCard(center, viewport)) setCamera({ center, zoom: viewport.zoom })
+      if (center && viewport && isBehindCard(center, viewport)) setCamera(centerAboveCard(center, viewport.zoom))
       return
     }
     const parcel =
@@ -96,7 +96,7 @@ export function InspectionMap({
   function showAddress(match: AddressMatch) {
     closeSearch()
     select({ kind: 'address', match })
-    setCamera({ center: [match.lon, match.lat], zoom: STREET_ZOOM })
+    setCamera(centerAboveCard([match.lon, match.lat], STREET_ZOOM))
   }
 
   function showSite({ id, address, lat, lon }: MapSite) {

@@ -86,7 +86,9 @@ const useStyles = createStyles(colors => ({
   notice: {
     alignSelf: 'flex-start',
     backgroundColor: colors.surface,
+    borderColor: colors.border,
     borderRadius: RADII.control,
+    borderWidth: 1,
     maxWidth: '100%',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

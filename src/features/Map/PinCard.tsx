@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { type ReactElement, useState } from 'react'
+import { useWindowDimensions } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { IconButton } from '@/components/IconButton'
@@ -15,12 +16,15 @@ import { createStyles } from '@/hooks/useTheme'
 import { CloseButton } from './CardHeader'
 import { DirectionsButton } from './DirectionsButton'
 
+const MIN_WIDTH_FOR_TWO_LABELS = 375
+
 type Props = { inspections: VisibleInspection[]; onClose: () => void }
 
 /** The inspections at one pin, one at a time. */
 export function PinCard({ inspections, onClose }: Props): ReactElement | null {
   const styles = useStyles()
   const router = useRouter()
+  const { width } = useWindowDimensions()
   const [selectedId, setSelectedId] = useState<string>()
   const index = Math.max(
     0,
@@ -35,16 +39,6 @@ export function PinCard({ inspections, onClose }: Props): ReactElement | null {
 
   return (
     <>
-      <InspectionCardContent inspection={inspection} trailing={<CloseButton onPress={onClose} />} />
-      <Row isWrapping style={styles.actions}>
-        <DirectionsButton destination={inspection.site} />
-        <Button
-          label="Open inspection"
-          isCompact
-          isExpanded
-          onPress={() => router.navigate(`/inspections/${inspection.id}`)}
-        />
-      </Row>
       {inspections.length > 1 ? (
         <Row style={styles.pager}>
           <IconButton
@@ -59,12 +53,22 @@ export function PinCard({ inspections, onClose }: Props): ReactElement | null {
           <IconButton icon={ChevronRight} label="Next inspection" color="accent" onPress={() => selectByOffset(1)} />
         </Row>
       ) : null}
+      <InspectionCardContent inspection={inspection} trailing={<CloseButton onPress={onClose} />} />
+      <Row isWrapping style={styles.actions}>
+        <DirectionsButton destination={inspection.site} isIconOnly={width < MIN_WIDTH_FOR_TWO_LABELS} />
+        <Button
+          label="Open inspection"
+          isCompact
+          isExpanded
+          onPress={() => router.navigate(`/inspections/${inspection.id}`)}
+        />
+      </Row>
     </>
   )
 }
 
 const useStyles = createStyles(colors => ({
   actions: { marginTop: SPACING.xs },
-  pager: { borderTopColor: colors.border, borderTopWidth: 1, margin: -14, marginTop: 6 },
+  pager: { borderBottomColor: colors.border, borderBottomWidth: 1, margin: -14, marginBottom: 6 },
   pagerLabel: { flex: 1 }
 }))

@@ -4,10 +4,13 @@ import type { Agency } from '@/domain/entities/records'
 import type { LonLat, MapCamera, MapPadding, MapViewport, ParcelGeometry } from '@/domain/ports/MapView'
 
 /** Shows single parcels and house numbers. */
-export const STREET_ZOOM = 17.5
+export const STREET_ZOOM = 17
 /** Shows a few blocks. */
 export const LOCATION_ZOOM = 16
 
+const TILE_SIZE = 512
+/** In points: half the height of the card, less half that of the search bar. */
+const CARD_OFFSET = 90
 const UNITED_STATES_CAMERA: MapCamera = { center: [-98, 39], zoom: 2.2 }
 const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 }
 /** Clears the search bar and the buttons. */
@@ -62,7 +65,14 @@ export function getInitialCamera({
   return (hasLocationPermission ? (pinCamera ?? agencyCamera) : (agencyCamera ?? pinCamera)) ?? UNITED_STATES_CAMERA
 }
 
-/** True in the lower part of the map, which the card covers when it opens. */
+/** Puts `coordinates` in the middle of the part of the map that the card leaves uncovered. */
+export function centerAboveCard([lon, lat]: LonLat, zoom: number): MapCamera {
+  const latitudeDegreesPerPoint = (360 / (TILE_SIZE * 2 ** zoom)) * Math.cos((lat * Math.PI) / 180)
+
+  return { center: [lon, lat - CARD_OFFSET * latitudeDegreesPerPoint], zoom }
+}
+
+/** True in the lower half of the map, which the card may cover when it opens. */
 export function isBehindCard([, lat]: LonLat, { bounds: [, south, , north] }: MapViewport): boolean {
-  return (lat - south) / (north - south) < 0.4
+  return (lat - south) / (north - south) < 0.5
 }

@@ -1,4 +1,4 @@
-import { createRoute, z, type OpenAPIHono } from '@hono/zod-openapi'
+import { createRoute, z, type OpenAPIHono, type RouteConfig } from '@hono/zod-openapi'
 import { MAX_MAP_FEATURE_COUNT } from '@placard/core'
 import { open } from 'node:fs/promises'
 import { Readable } from 'node:stream'
@@ -8,12 +8,21 @@ import type { Dependencies } from '../../dependencies'
 import { ApiError } from '../../errors'
 import { getAgency } from '../agencies/agencies'
 import { requireAppUser } from '../auth/requireAppUser'
-import { listAddressPointFeatures, listParcelFeatures } from './listFeatures'
 import { AddressMatchSchema, AddressPointCollectionSchema, BboxQuerySchema, ParcelCollectionSchema } from './schemas'
 import { MIN_QUERY_LENGTH, searchAddresses } from './searchAddresses'
+import { ADDRESS_POINT_LAYER, PARCEL_LAYER, selectFeatureCollection } from './selectFeatureCollection'
 
 const PMTILES_CONTENT_TYPE = 'application/vnd.pmtiles'
-const FEATURE_LIMIT_DESCRIPTION = `An area with more than ${MAX_MAP_FEATURE_COUNT} features is refused with \`area_too_large\`.`
+
+const FEATURE_ROUTES = [
+  { path: '/parcels', summary: 'List the parcels in an area', schema: ParcelCollectionSchema, layer: PARCEL_LAYER },
+  {
+    path: '/address-points',
+    summary: 'List the address points in an area',
+    schema: AddressPointCollectionSchema,
+    layer: ADDRESS_POINT_LAYER
+  }
+]
 
 export function createGeoRoutes(dependencies: Dependencies): OpenAPIHono {
   const { database, mediaStore } = dependencies
@@ -24,39 +33,25 @@ export function createGeoRoutes(dependencies: Dependencies): OpenAPIHono {
     middleware: requireAppUser(dependencies)
   }
 
-  router.openapi(
-    createRoute({
-      ...authenticatedGet,
-      path: '/parcels',
-      summary: 'List the parcels in an area',
-      description: FEATURE_LIMIT_DESCRIPTION,
-      request: { query: BboxQuerySchema },
-      responses: { 200: describeJson(ParcelCollectionSchema, 'GeoJSON parcels'), ...ERROR_RESPONSES }
-    }),
-    async context => {
-      const features = await listParcelFeatures(database, context.var.user.agencyId, context.req.valid('query').bbox)
-      return context.json({ type: 'FeatureCollection' as const, features }, 200)
-    }
-  )
-
-  router.openapi(
-    createRoute({
-      ...authenticatedGet,
-      path: '/address-points',
-      summary: 'List the address points in an area',
-      description: FEATURE_LIMIT_DESCRIPTION,
-      request: { query: BboxQuerySchema },
-      responses: { 200: describeJson(AddressPointCollectionSchema, 'GeoJSON points'), ...ERROR_RESPONSES }
-    }),
-    async context => {
-      const features = await listAddressPointFeatures(
-        database,
-        context.var.user.agencyId,
-        context.req.valid('query').bbox
-      )
-      return context.json({ type: 'FeatureCollection' as const, features }, 200)
-    }
-  )
+  for (const { path, summary, schema, layer } of FEATURE_ROUTES) {
+    // Without a JSON media type in its type, the route may answer with text that is already serialized.
+    const responses: RouteConfig['responses'] = { 200: describeJson(schema, 'GeoJSON features'), ...ERROR_RESPONSES }
+    router.openapi(
+      createRoute({
+        ...authenticatedGet,
+        path,
+        summary,
+        description: `An area with more than ${MAX_MAP_FEATURE_COUNT} features is refused with \`area_too_large\`.`,
+        request: { query: BboxQuerySchema },
+        responses
+      }),
+      async context => {
+        const { bbox } = context.req.valid('query')
+        const geoJson = await selectFeatureCollection(database, layer, context.var.user.agencyId, bbox)
+        return context.body(geoJson, 200, { 'Content-Type': 'application/json' })
+      }
+    )
+  }
 
   router.openapi(
     createRoute({

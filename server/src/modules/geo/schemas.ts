@@ -53,6 +53,4 @@ export const AddressMatchSchema = z
   .object({ address: z.string(), city: z.string().nullable(), lat: z.number(), lon: z.number() })
   .openapi('AddressMatch')
 
-export type ParcelFeature = z.infer<typeof ParcelFeatureSchema>
-export type AddressPointFeature = z.infer<typeof AddressPointFeatureSchema>
 export type AddressMatch = z.infer<typeof AddressMatchSchema>

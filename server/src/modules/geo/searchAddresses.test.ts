@@ -44,6 +44,12 @@ describe('GET /addresses', () => {
     expect((await search('foundy')).map(match => match.address)).toEqual(['418 Foundry St'])
   })
 
+  it('keeps to the named street when the house number does not exist', async () => {
+    const { search } = await setUpAgency(['418 Foundry St', '7 Foundryview St'])
+
+    expect((await search('9999 foundryview st')).map(match => match.address)).toEqual(['7 Foundryview St'])
+  })
+
   it('finds house number 1 among hundreds that start with 1', async () => {
     const { search } = await setUpAgency([
       ...Array.from({ length: 500 }, (_value, index) => `${1000 + index} Main St`),

@@ -1,59 +1,76 @@
 import { normalizeAddress } from '@placard/core'
-import { and, eq, like, or, sql, type Column, type SQL } from 'drizzle-orm'
-import type { Database } from '../../database/connection'
+import { and, eq, like, sql, type Column, type SQL } from 'drizzle-orm'
+import type { Database, Executor } from '../../database/connection'
 import { addressPoints, parcels } from '../../database/schema'
 import type { AddressMatch } from './schemas'
 
 export const MIN_QUERY_LENGTH = 3
 const MAX_MATCH_COUNT = 10
-/** Bounds the cost of ranking a vague query, such as a street type, which matches much of the table. */
-const MAX_CANDIDATE_COUNT = 200
 /** Low enough for two swapped letters in a street name of average length. */
-const MIN_STREET_SIMILARITY = 0.4
+const MIN_SIMILARITY_WITH_NUMBER = 0.4
+const MIN_SIMILARITY_WITHOUT_NUMBER = 0.5
+/** Shorter words, such as street types, are in so many rows that reading their index entries costs more than it saves. */
+const MIN_INDEXED_WORD_LENGTH = 4
 
-/** Builds a condition on a `searchText` column. Normalized text holds no LIKE wildcard. */
-type Matcher = (searchText: Column) => SQL | undefined
-
-function hasWordStartingWith(searchText: Column, prefix: string): SQL | undefined {
-  return or(like(searchText, `${prefix}%`), like(searchText, `% ${prefix}%`))
+type Matcher = {
+  /** Builds a condition on a `searchText` column. Normalized text holds no LIKE wildcard. */
+  createCondition: (searchText: Column) => SQL | undefined
+  /** Bounds the cost of ranking a vague query, which can match much of the table. */
+  maxCandidateCount: number
 }
 
-function hasWord(searchText: Column, word: string): SQL | undefined {
-  return or(like(searchText, `${word} %`), like(searchText, `% ${word} %`), like(searchText, `% ${word}`))
+/** Matches every word of `street` whole, but the last, which may be unfinished. */
+function createWordMatcher(street: string, houseNumber?: string): Matcher {
+  const words = street.split(' ')
+  const longWords = words.filter(word => word.length >= MIN_INDEXED_WORD_LENGTH)
+  const indexedWords = longWords.length > 0 || houseNumber ? longWords : words
+  const patterns = words.map((word, index) => (index === words.length - 1 ? `% ${word}%` : `% ${word} %`))
+
+  return {
+    createCondition: column =>
+      and(
+        houseNumber ? like(column, `${houseNumber} %`) : undefined,
+        ...indexedWords.map(word => like(column, `%${word}%`)),
+        ...patterns.map(pattern => sql`' ' || ${column} || ' ' like ${pattern}`)
+      ),
+    maxCandidateCount: 200
+  }
 }
 
-/** From the fastest and most exact to the slowest. Every one can use the trigram index. */
+/** From the most exact to the loosest. */
 function createMatchers(query: string): Matcher[] {
-  const words = query.split(' ')
   const [, houseNumber, street = query] = /^(\d+) (.+)$/.exec(query) ?? []
+  const streetMatchers: Matcher[] = [
+    createWordMatcher(street),
+    { createCondition: column => sql`${street} <% ${column}`, maxCandidateCount: 2000 }
+  ]
+  if (!houseNumber) return streetMatchers
 
-  const matchWords: Matcher = column =>
-    and(
-      ...words.map((word, index) =>
-        index === words.length - 1 ? hasWordStartingWith(column, word) : hasWord(column, word)
-      )
-    )
-  const matchNumberOnSimilarStreet: Matcher = column =>
-    and(like(column, `${houseNumber} %`), sql`word_similarity(${street}, ${column}) >= ${MIN_STREET_SIMILARITY}`)
-  const matchSimilarStreet: Matcher = column => sql`${street} <% ${column}`
-
-  return houseNumber ? [matchWords, matchNumberOnSimilarStreet, matchSimilarStreet] : [matchWords, matchSimilarStreet]
+  const similarStreetMatcher: Matcher = {
+    createCondition: column =>
+      and(
+        like(column, `${houseNumber} %`),
+        sql`word_similarity(${street}, ${column}) >= ${MIN_SIMILARITY_WITH_NUMBER}`
+      ),
+    maxCandidateCount: 2000
+  }
+  return [createWordMatcher(street, houseNumber), similarStreetMatcher, ...streetMatchers]
 }
 
 async function findMatches(
-  database: Database,
+  executor: Executor,
   agencyId: string,
   text: string,
   matcher: Matcher
 ): Promise<AddressMatch[]> {
   // An agency may have only one of the two layers. Where both hold an address, the point is the more exact.
-  const { rows } = await database.execute<AddressMatch>(sql`
+  const { rows } = await executor.execute<AddressMatch>(sql`
     with candidates as (
       (select address, city, search_text, location as geometry, 0 as priority from ${addressPoints}
-        where ${and(eq(addressPoints.agencyId, agencyId), matcher(addressPoints.searchText))} limit ${MAX_CANDIDATE_COUNT})
+        where ${and(eq(addressPoints.agencyId, agencyId), matcher.createCondition(addressPoints.searchText))} limit ${matcher.maxCandidateCount})
       union all
       (select address, null, search_text, geometry, 1 from ${parcels}
-        where ${and(eq(parcels.agencyId, agencyId), matcher(parcels.searchText))} limit ${MAX_CANDIDATE_COUNT})
+        where ${and(eq(parcels.agencyId, agencyId), matcher.createCondition(parcels.searchText))} limit ${matcher.maxCandidateCount})
     ), matches as (
       select distinct on (search_text, city) address, city, search_text, geometry
       from (select *, min(priority) over (partition by search_text) as best_priority from candidates) as ranked
@@ -72,9 +89,15 @@ export async function searchAddresses(database: Database, agencyId: string, text
   const query = normalizeAddress(text.split(',')[0] ?? '')
   if (query.length < MIN_QUERY_LENGTH) return []
 
-  for (const matcher of createMatchers(query)) {
-    const matches = await findMatches(database, agencyId, text, matcher)
-    if (matches.length > 0) return matches
-  }
-  return []
+  return database.transaction(async transaction => {
+    // The `<%` operator takes its threshold from this setting.
+    await transaction.execute(
+      sql`select set_config('pg_trgm.word_similarity_threshold', ${MIN_SIMILARITY_WITHOUT_NUMBER}, true)`
+    )
+    for (const matcher of createMatchers(query)) {
+      const matches = await findMatches(transaction, agencyId, text, matcher)
+      if (matches.length > 0) return matches
+    }
+    return []
+  })
 }

@@ -222,7 +222,7 @@ export function createOverlays(colorScheme: ColorScheme): Overlay[] {
       pressRadius: 4,
       sourceOptions: {
         cluster: true,
-        clusterRadius: 36,
+        clusterRadius: 26,
         clusterMaxZoom: 16,
         // MapLibre Native on iOS accepts only this long form of the reducer, not the `'+'` shorthand.
         clusterProperties: {
