@@ -10,6 +10,8 @@ import type {
   SyncPage
 } from '@/domain/entities/records'
 
+import { buildDefinition } from '../../packages/core/src/fields/testFactories'
+
 type ServerInspection = SyncPage['inspections'][number]
 
 /** Each builder returns a record as `GET /sync` sends it. The default records refer to one another. */
@@ -34,22 +36,7 @@ export function buildInspector(overrides: Partial<Inspector> = {}): Inspector {
 }
 
 export function buildFieldDefinition(overrides: Partial<FieldDefinition> = {}): FieldDefinition {
-  return {
-    id: 'field-drums',
-    entity: 'inspection',
-    key: 'drum_count',
-    label: 'Drums on site',
-    type: 'number',
-    choices: null,
-    formula: null,
-    required: false,
-    isCers: false,
-    isOnReport: false,
-    inspectionTypeIds: [],
-    sortIndex: 0,
-    active: true,
-    ...overrides
-  }
+  return buildDefinition('drum_count', { id: 'field-drums', label: 'Drums on site', ...overrides })
 }
 
 export function buildSettings(overrides: Partial<Settings> = {}): Settings {

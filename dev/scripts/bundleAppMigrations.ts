@@ -1,11 +1,9 @@
 // The phone cannot read the .sql files that drizzle-kit writes, so this copies them into one importable JSON file.
-import { writeFileSync } from 'node:fs'
-
-import { readMigrationFiles } from 'drizzle-orm/migrator'
+import { globSync, readFileSync, writeFileSync } from 'node:fs'
 
 const migrationsDirectory = 'src/database/migrations'
-const migrations = readMigrationFiles({ migrationsFolder: migrationsDirectory }).map(migration =>
-  migration.sql.join('')
-)
+const migrations = globSync(`${migrationsDirectory}/*.sql`)
+  .sort()
+  .map(path => readFileSync(path, 'utf8'))
 
 writeFileSync(`${migrationsDirectory}/bundle.json`, `${JSON.stringify(migrations, null, 2)}\n`)

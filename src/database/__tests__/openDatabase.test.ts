@@ -9,7 +9,7 @@ import { getCursorId } from '../queries/localState'
 test('bundle.json holds every generated migration', () => {
   const migrationFiles = readMigrationFiles({ migrationsFolder: 'src/database/migrations' })
 
-  expect(migrations).toEqual(migrationFiles.map(migration => migration.sql.join('')))
+  expect(migrations).toEqual(migrationFiles.map(migration => migration.sql.join('--> statement-breakpoint')))
 })
 
 test('reopening a database keeps its data and its cursor id', async () => {
