@@ -1,5 +1,4 @@
 import { addDays, countDaysBetween } from '@placard/core'
-import dayjs from 'dayjs'
 import type { Schedule } from '../../database/schema'
 
 export const MAX_INTERVAL_COUNT = 3650
@@ -7,18 +6,30 @@ export const MAX_LEAD_DAY_COUNT = 365
 
 export type Recurrence = Pick<Schedule, 'anchorDate' | 'intervalCount' | 'intervalUnit'>
 
+function getMonthIndex(calendarDate: string): number {
+  return Number(calendarDate.slice(0, 4)) * 12 + Number(calendarDate.slice(5, 7)) - 1
+}
+
+/** Day.js does the same, but its parsing and formatting dominate a run over many schedules. */
+function addMonths(calendarDate: string, monthCount: number): string {
+  const date = new Date(calendarDate)
+  const dayOfMonth = date.getUTCDate()
+  // Day 0 of the following month is the last day of the target month.
+  date.setUTCMonth(date.getUTCMonth() + monthCount + 1, 0)
+  date.setUTCDate(Math.min(dayOfMonth, date.getUTCDate()))
+  return date.toISOString().slice(0, 10)
+}
+
 /** The due date `index` intervals after the anchor. A day that the month lacks becomes the month's last day. */
 export function getOccurrence({ anchorDate, intervalCount, intervalUnit }: Recurrence, index: number): string {
   if (intervalUnit === 'days') return addDays(anchorDate, index * intervalCount)
-  return dayjs(anchorDate)
-    .add(index * intervalCount, 'month')
-    .format('YYYY-MM-DD')
+  return addMonths(anchorDate, index * intervalCount)
 }
 
 function getOccurrenceAfter(recurrence: Recurrence, date: string): string {
   const { anchorDate, intervalCount, intervalUnit } = recurrence
   const elapsedUnitCount =
-    intervalUnit === 'days' ? countDaysBetween(anchorDate, date) : dayjs(date).diff(anchorDate, 'month')
+    intervalUnit === 'days' ? countDaysBetween(anchorDate, date) : getMonthIndex(date) - getMonthIndex(anchorDate)
   let index = Math.max(0, Math.floor(elapsedUnitCount / intervalCount))
   while (getOccurrence(recurrence, index) <= date) index += 1
   return getOccurrence(recurrence, index)

@@ -30,6 +30,18 @@ ${TONE_CSS}
 .table td { padding: 10px var(--space-lg); border-top: 1px solid var(--color-border); }
 .table td:first-child { min-width: 11rem; overflow-wrap: anywhere; }
 .table tbody tr:hover { background: color-mix(in srgb, var(--color-surface-muted) 30%, transparent); }
+/* On a phone, a row of more than two cells becomes a block whose cells carry their own labels. */
+@media (max-width: 40rem) {
+  .table:has(th:nth-child(3)) {
+    &, & tbody { display: block; }
+    & thead, & td:empty { display: none; }
+    & tr { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: var(--space-sm) var(--space-lg); padding: var(--space-md) var(--space-lg); }
+    & tr + tr { border-top: 1px solid var(--color-border); }
+    & td { padding: 0; border: 0; overflow-wrap: anywhere; }
+    & td:first-child { grid-column: 1 / -1; }
+    & td + td::before { content: attr(data-label); display: block; color: var(--color-text-secondary); font: var(--font-badge); font-weight: 400; }
+  }
+}
 
 .description-list { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 11rem), 1fr)); gap: var(--space-md) var(--space-lg); }
 

@@ -29,10 +29,12 @@ export const BACK_OFFICE_STYLESHEET = defineStylesheet(
 .filter-bar { display: flex; flex-wrap: wrap; align-items: flex-end; gap: var(--space-md); }
 .filter-bar > .field { flex: 1 1 9rem; gap: var(--space-xs); }
 .filter-bar > .field:first-child { flex: 3 1 14rem; }
+.filter-bar:has(> .field:nth-child(5)) { display: grid; grid-template-columns: repeat(auto-fill, minmax(max(9rem, 22%), 1fr)); }
+.filter-bar:has(> .field:nth-child(5)) > .field:first-child { grid-column: span 2; }
 
 @media (min-width: 56rem) {
-  .back-office { display: grid; grid-template-columns: 14.5rem minmax(0, 1fr); }
-  .sidebar { position: sticky; top: 0; flex-direction: column; align-items: stretch; height: 100dvh; padding: var(--space-lg) var(--space-md) var(--space-md); overflow-y: auto; border-right: 1px solid var(--color-header-control); }
+  .back-office { display: grid; grid-template-columns: 14.5rem minmax(0, 1fr); background: linear-gradient(to right, var(--color-header) 14.5rem, transparent 0); }
+  .sidebar { position: sticky; top: 0; flex-direction: column; align-items: stretch; height: 100dvh; padding: var(--space-lg) var(--space-md) var(--space-md); overflow-y: auto; }
   .navigation { position: static; display: flex; flex: 1; width: auto; height: auto; padding: 0; overflow: visible; }
   .menu-button { display: none; }
   .content { padding: var(--space-xl) var(--space-xxl) 48px; }
@@ -77,7 +79,7 @@ a.statistic:hover { border-color: var(--color-accent); }
 .parcel-map path.selected { fill: var(--color-accent-tint); stroke: var(--color-accent); stroke-width: 2.5; }
 .parcel-map circle { fill: var(--color-accent); stroke: var(--color-surface); stroke-width: 2; vector-effect: non-scaling-stroke; }
 
-.photo-grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(8rem, 1fr)); gap: var(--space-md); }
+.photo-grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(45%, 11rem), 1fr)); gap: var(--space-md); }
 .photo-grid img { display: block; width: 100%; aspect-ratio: 4 / 3; border-radius: var(--radius-control); background: var(--color-surface-muted); object-fit: cover; }
 .signature { width: min(100%, 18rem); border-bottom: 1px solid var(--color-input-border); fill: none; stroke: currentColor; stroke-width: 3; stroke-linecap: round; stroke-linejoin: round; }
 .audit-detail { margin-top: var(--space-xs); padding-left: var(--space-md); border-left: 2px solid var(--color-border); }

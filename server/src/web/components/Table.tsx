@@ -22,7 +22,7 @@ export function Table<Row>({ label, columns, rows }: TableProps<Row>): JSX.Eleme
           {rows.map(row => (
             <tr>
               {columns.map(column => (
-                <td>{column.renderCell(row)}</td>
+                <td data-label={column.header}>{column.renderCell(row)}</td>
               ))}
             </tr>
           ))}

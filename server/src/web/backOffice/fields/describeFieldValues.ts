@@ -7,28 +7,23 @@ import {
   type FormulaFieldResult
 } from '@placard/core'
 
-type RecordFields = {
-  recordId: string
-  /** The fields to list even without a value. */
-  applicableDefinitions: FieldDefinition[]
-  definitions: readonly FieldDefinition[]
-  values: readonly FieldValueRecord[]
-  formulaResults: FormulaFieldResult[]
-}
+type FieldData = { definitions: readonly FieldDefinition[]; values: readonly FieldValueRecord[] }
 
-/** The label and text of each field of one record, followed by the answers it still holds for inactive fields. */
-export function describeFieldValues({
-  recordId,
-  applicableDefinitions,
-  definitions,
-  values,
-  formulaResults
-}: RecordFields): [string, string][] {
+/** The label and text of each answer and formula result of one record. Answers to inactive fields are included. */
+export function describeFieldValues(
+  { definitions, values }: FieldData,
+  recordId: string,
+  formulaResults: FormulaFieldResult[]
+): [string, string][] {
   const readValue = createFieldValueReader(values)
-  const answeredDefinitions = definitions.filter(definition => readValue(definition.id, recordId) !== null)
-  return [...new Set([...applicableDefinitions, ...answeredDefinitions])].map(definition => {
-    const result = formulaResults.find(field => field.definition.id === definition.id)?.result
-    const text = result ? formatFormulaResult(result) : formatFieldValue(definition, readValue(definition.id, recordId))
-    return [definition.label, text || 'Not filled in']
-  })
+  return definitions
+    .toSorted((first, second) => first.sortIndex - second.sortIndex)
+    .map((definition): [string, string] => {
+      const result = formulaResults.find(field => field.definition.id === definition.id)?.result
+      return [
+        definition.label,
+        result ? formatFormulaResult(result) : formatFieldValue(definition, readValue(definition.id, recordId))
+      ]
+    })
+    .filter(([, text]) => text !== '')
 }

@@ -1,10 +1,4 @@
-import {
-  computeFormulaResults,
-  formatCount,
-  getFieldDefinitions,
-  SIGNATURE_VIEW_BOX,
-  sortViolations
-} from '@placard/core'
+import { computeFormulaResults, formatCount, SIGNATURE_VIEW_BOX, sortViolations } from '@placard/core'
 import type { JSX } from 'hono/jsx/jsx-runtime'
 import { Check, Repeat } from 'lucide-static'
 import type { Photo, Violation } from '../../../database/schema'
@@ -22,23 +16,16 @@ import type { InspectionDetail } from './loadInspectionDetail'
 
 type CardProps = { detail: InspectionDetail }
 
-/** A submitted inspection shows only stored answers, because a formula may have changed since its submission. */
-function describeRecordFields(
-  { fields, inspection }: InspectionDetail,
-  entity: 'inspection' | 'violation',
-  recordId: string
-): [string, string][] {
-  const isSubmitted = inspection.status === 'submitted'
-  const entries = describeFieldValues({
-    ...fields,
-    recordId,
-    applicableDefinitions: isSubmitted ? [] : getFieldDefinitions(fields, entity),
-    formulaResults: computeFormulaResults(fields).get(recordId) ?? []
-  })
-  const frozenFields = inspection.reportFields.filter(
-    field => field.recordId === recordId && !entries.some(([label]) => label === field.label)
+function describeRecordFields({ fields, inspection }: InspectionDetail, recordId: string): [string, string][] {
+  if (inspection.status !== 'submitted')
+    return describeFieldValues(fields, recordId, computeFormulaResults(fields).get(recordId) ?? [])
+
+  // A formula may have changed since the submission, so results come from the frozen report.
+  const answers = describeFieldValues(fields, recordId, [])
+  const reportEntries = inspection.reportFields.filter(
+    field => field.recordId === recordId && !answers.some(([label]) => label === field.label)
   )
-  return [...entries, ...frozenFields.map(({ label, text }): [string, string] => [label, text])]
+  return [...answers, ...reportEntries.map(({ label, text }): [string, string] => [label, text])]
 }
 
 function PhotoGrid({ photos, timeZone }: { photos: Photo[]; timeZone: string }): JSX.Element | null {
@@ -97,7 +84,7 @@ function ViolationItem({ detail, violation }: CardProps & { violation: Violation
           <p class="multiline">{violation.correctiveAction}</p>
         </div>
       )}
-      <DescriptionList entries={describeRecordFields(detail, 'violation', violation.id)} />
+      <DescriptionList entries={describeRecordFields(detail, violation.id)} />
       <PhotoGrid
         photos={detail.photos.filter(photo => violation.photoIds.includes(photo.id))}
         timeZone={detail.timeZone}
@@ -148,7 +135,7 @@ export function CorrectionsCard({ detail }: CardProps): JSX.Element | null {
 }
 
 export function FieldsCard({ detail }: CardProps): JSX.Element | null {
-  const entries = describeRecordFields(detail, 'inspection', detail.inspection.id)
+  const entries = describeRecordFields(detail, detail.inspection.id)
   return entries.length === 0 ? null : (
     <Card title="Fields">
       <DescriptionList entries={entries} />

@@ -100,7 +100,6 @@ export async function renderInspection(dependencies: Dependencies, context: Back
           <CorrectionsCard detail={detail} />
           <FieldsCard detail={detail} />
           <NotesAndPhotosCard detail={detail} />
-          <AuditTrailCard detail={detail} url={context.req.url} />
         </div>
         <div class="stack">
           {inspection.status === 'submitted' && (
@@ -108,6 +107,7 @@ export async function renderInspection(dependencies: Dependencies, context: Back
           )}
           <SignatureCard detail={detail} />
           <AssignmentsCard detail={detail} />
+          <AuditTrailCard detail={detail} url={context.req.url} />
         </div>
       </div>
     </>

@@ -19,7 +19,7 @@ export function selectInspections({ var: { database, agency } }: BackOfficeConte
       isInspectorActive: sql<boolean>`${isAppUser}`
     })
     .from(inspections)
-    .innerJoin(sites, eq(sites.id, inspections.siteId))
+    .innerJoin(sites, and(eq(sites.id, inspections.siteId), eq(sites.agencyId, agency.id)))
     .innerJoin(inspectionTypes, eq(inspectionTypes.id, inspections.typeId))
     .innerJoin(users, eq(users.id, inspections.assignedUserId))
     .where(and(eq(inspections.agencyId, agency.id), condition))

@@ -1,5 +1,5 @@
 import { addDays } from '@placard/core'
-import { and, between, count, desc, eq, isNull, lt, min, or, type SQL, sql } from 'drizzle-orm'
+import { and, between, count, desc, eq, isNotNull, isNull, lt, min, type SQL, sql } from 'drizzle-orm'
 import { inspections, inspectionTypes, schedules, sites, users } from '../../../database/schema'
 import { getFirstRow } from '../../../database/sqlHelpers'
 import { isAppUser } from '../../../modules/auth/appUser'
@@ -61,12 +61,20 @@ export async function getWeekSummary({ var: { database, agency, today } }: BackO
 }
 
 /** The earliest open inspections, with those already submitted for today. */
-export function listAgenda(context: BackOfficeContext): Promise<InspectionRow[]> {
-  const { today } = context.var
-  const isAgendaItem = or(isOpenInspection, and(eq(inspections.scheduledDate, today), isNull(inspections.cancelledAt)))
-  return selectInspections(context, isAgendaItem)
-    .orderBy(inspections.scheduledDate, inspections.id)
-    .limit(MAX_AGENDA_ROW_COUNT)
+export async function listAgenda(context: BackOfficeContext): Promise<InspectionRow[]> {
+  const isSubmittedForToday = and(eq(inspections.scheduledDate, context.var.today), isNotNull(inspections.submittedAt))
+  // Each condition has its own index. One query with `or` would read through all past inspections.
+  const rowLists = await Promise.all(
+    [isOpenInspection, isSubmittedForToday].map(condition =>
+      selectInspections(context, condition)
+        .orderBy(inspections.scheduledDate, inspections.id)
+        .limit(MAX_AGENDA_ROW_COUNT)
+    )
+  )
+  return rowLists
+    .flat()
+    .toSorted((first, second) => first.inspection.scheduledDate.localeCompare(second.inspection.scheduledDate))
+    .slice(0, MAX_AGENDA_ROW_COUNT)
 }
 
 export async function countFlaggedSchedules({ var: { database, agency } }: BackOfficeContext): Promise<number> {

@@ -44,7 +44,7 @@ export function selectSchedules({ var: { database, agency } }: BackOfficeContext
       isFlagged: isFlaggedSchedule
     })
     .from(schedules)
-    .innerJoin(sites, eq(sites.id, schedules.siteId))
+    .innerJoin(sites, and(eq(sites.id, schedules.siteId), eq(sites.agencyId, agency.id)))
     .innerJoin(inspectionTypes, eq(inspectionTypes.id, schedules.typeId))
     .innerJoin(users, eq(users.id, schedules.assignedUserId))
     .where(and(eq(schedules.agencyId, agency.id), condition))

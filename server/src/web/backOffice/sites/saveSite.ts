@@ -3,6 +3,7 @@ import { and, eq, ne } from 'drizzle-orm'
 import type { Database, Transaction } from '../../../database/connection'
 import { type Contact, contacts, fieldValues, type Site, sites } from '../../../database/schema'
 import { getFirstRow } from '../../../database/sqlHelpers'
+import { linkSitesToParcels } from '../../../modules/imports/linking/linkSitesToParcels'
 import type { SiteRecord } from './siteRecord'
 
 type ContactDetails = Pick<Contact, 'name' | 'email' | 'phone'>
@@ -55,6 +56,7 @@ export function saveSite(database: Database, input: SiteInput, record: SiteRecor
         .values({ defId, recordId: siteId, siteId, value })
         .onConflictDoUpdate({ target: [fieldValues.defId, fieldValues.recordId], set: { value } })
     }
+    await linkSitesToParcels(transaction, input.site.agencyId, [siteId])
     return siteId
   })
 }

@@ -1,9 +1,4 @@
-import {
-  computeSiteFormulaResults,
-  formatFormulaResult,
-  getFieldDefinitions,
-  INSPECTION_PURPOSE_LABELS
-} from '@placard/core'
+import { computeSiteFormulaResults, formatFormulaResult, INSPECTION_PURPOSE_LABELS } from '@placard/core'
 import { desc, eq } from 'drizzle-orm'
 import type { JSX } from 'hono/jsx/jsx-runtime'
 import { Pencil, Plus } from 'lucide-static'
@@ -138,13 +133,8 @@ export async function renderSite(context: BackOfficeContext): Promise<Response> 
       )
     )
   ])
-  const fieldEntries = describeFieldValues({
-    recordId: site.id,
-    applicableDefinitions: getFieldDefinitions({ definitions }, 'site'),
-    definitions,
-    values,
-    formulaResults: computeSiteFormulaResults({ siteId: site.id, definitions, values })
-  })
+  const fields = { siteId: site.id, definitions, values }
+  const fieldEntries = describeFieldValues(fields, site.id, computeSiteFormulaResults(fields))
   const coordinates =
     site.lat === null || site.lon === null ? 'Not on the map' : `${site.lat.toFixed(5)}, ${site.lon.toFixed(5)}`
 

@@ -67,6 +67,15 @@ describe('site form', () => {
     )
   })
 
+  it('takes a blank parcel and location from the address', async () => {
+    const { agency, client, site } = await setUpBackOffice(server)
+    const [parcel] = await insertParcels(database, agency, [{ apn: '1', address: '12 Mill Street', lon: -121.6 }])
+    await client.post(`/admin/sites/${site.id}/edit`, SITE_FIELDS)
+    expect(await database.select().from(sites).where(eq(sites.id, site.id))).toMatchObject([
+      { parcelId: parcel!.id, lon: expect.closeTo(-121.6) }
+    ])
+  })
+
   it('refuses a facility ID that another site has', async () => {
     const { agency, client } = await setUpBackOffice(server)
     await insertSite(database, agency, { facilityId: 'FA-1' })
