@@ -4,6 +4,7 @@ import { loadConfig, loadEnvironmentFile } from './config'
 import { migrateDatabase } from './migrate'
 import { createAgencyCommand } from './modules/agencies/createAgencyCommand'
 import { exportCommand } from './modules/exports/exportCommand'
+import { importCommand } from './modules/imports/importCommand'
 import { runScheduleCommand } from './modules/schedules/runScheduleCommand'
 import { createUserCommand } from './modules/users/createUserCommand'
 
@@ -17,6 +18,7 @@ await new Command('placard')
   .addCommand(migrateCommand)
   .addCommand(createAgencyCommand)
   .addCommand(createUserCommand)
+  .addCommand(importCommand)
   .addCommand(runScheduleCommand)
   .addCommand(exportCommand)
   .parseAsync()
