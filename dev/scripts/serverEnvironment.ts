@@ -1,4 +1,8 @@
-import { AUTH_REDIRECT_URI } from '../../src/constants/authRedirect'
+import path from 'node:path'
+
+import { AUTH_REDIRECT_URI } from '@/constants/authRedirect'
+
+import { SERVER_DIRECTORY } from './paths'
 
 type Addresses = { serverUrl: string; previewUrl: string; smtpUrl: string }
 
@@ -10,6 +14,8 @@ export function getServerEnvironment({ serverUrl, previewUrl, smtpUrl }: Address
     PORT: new URL(serverUrl).port,
     PUBLIC_URL: serverUrl,
     REDIRECT_URIS: `${AUTH_REDIRECT_URI},${previewUrl}/auth-callback.html`,
-    SMTP_URL: smtpUrl
+    SMTP_URL: smtpUrl,
+    // tsx would otherwise pass the calling script's tsconfig on to the server.
+    TSX_TSCONFIG_PATH: path.join(SERVER_DIRECTORY, 'tsconfig.json')
   }
 }

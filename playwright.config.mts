@@ -6,7 +6,7 @@ export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.spec.ts',
   tsconfig: 'dev/tsconfig.json',
-  globalSetup: require.resolve('./e2e/support/globalSetup'),
+  globalSetup: './e2e/support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
   reporter: 'list',
