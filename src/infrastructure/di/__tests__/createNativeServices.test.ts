@@ -3,6 +3,7 @@ import { Platform } from 'react-native'
 import { createNativeServices } from '../createNativeServices'
 
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
+jest.mock('@react-native-community/datetimepicker', () => ({}))
 jest.mock('expo-sqlite', () => ({}))
 jest.mock('react-native-nitro-modules', () => ({}))
 jest.mock('../../map/NativeMapView', () => ({}))
