@@ -1,11 +1,25 @@
 import type { AssignmentSource } from '@placard/core'
+import { getTableColumns, is, SQL, sql } from 'drizzle-orm'
 import type { Transaction } from '../../database/connection'
 import { assignments, inspections, type Inspection } from '../../database/schema'
-
-/** Keeps a statement under PostgreSQL's limit of 65,535 parameters. */
-const ROWS_PER_STATEMENT = 2000
+import { isAnyOf } from '../../database/sqlHelpers'
 
 export type NewInspection = typeof inspections.$inferInsert
+
+/**
+ * Selects every column of `inspections` from one JSON parameter, with the column's default for a missing value.
+ * Drizzle's `values()` takes about 8 s to build the SQL for 20,000 rows.
+ */
+function selectNewRows(newInspections: NewInspection[]): SQL {
+  const columns = Object.entries(getTableColumns(inspections))
+  const definitions = columns.map(([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`)
+  const values = columns.map(([key, column]) => {
+    const defaultValue = is(column.default, SQL) ? column.default : sql.param(column.default ?? null, column)
+    return sql`coalesce(${sql.identifier(key)}, ${defaultValue})`
+  })
+  return sql`select ${sql.join(values, sql`, `)}
+    from json_to_recordset(${JSON.stringify(newInspections)}) as input(${sql.join(definitions, sql`, `)})`
+}
 
 /**
  * Inserts each inspection with its first Assignment, and skips one whose id or import key exists. The caller has checked
@@ -16,18 +30,17 @@ export async function createInspections(
   newInspections: NewInspection[],
   source: AssignmentSource
 ): Promise<Inspection[]> {
-  const createdInspections: Inspection[] = []
-  for (let offset = 0; offset < newInspections.length; offset += ROWS_PER_STATEMENT) {
-    const rows = await transaction
-      .insert(inspections)
-      .values(newInspections.slice(offset, offset + ROWS_PER_STATEMENT))
-      .onConflictDoNothing()
-      .returning()
-    if (rows.length === 0) continue
-    await transaction
-      .insert(assignments)
-      .values(rows.map(row => ({ id: row.assignmentId, inspectionId: row.id, toUserId: row.assignedUserId, source })))
-    createdInspections.push(...rows)
-  }
+  const createdInspections = await transaction
+    .insert(inspections)
+    .select(selectNewRows(newInspections))
+    .onConflictDoNothing()
+    .returning()
+  await transaction.execute(sql`
+    insert into ${assignments} (id, inspection_id, to_user_id, source)
+    select assignment_id, id, assigned_user_id, ${source} from ${inspections}
+    where ${isAnyOf(
+      inspections.id,
+      createdInspections.map(inspection => inspection.id)
+    )}`)
   return createdInspections
 }

@@ -1,16 +1,9 @@
 import { getCalendarDate } from '@placard/core'
-import { and, eq, gte, sql } from 'drizzle-orm'
+import { and, eq, gte, isNull, sql } from 'drizzle-orm'
 import type { Transaction } from '../../database/connection'
-import {
-  type Agency,
-  assignments,
-  inspections,
-  inspectionTypes,
-  scheduleRuns,
-  schedules,
-  sites
-} from '../../database/schema'
+import { type Agency, inspections, inspectionTypes, scheduleRuns, schedules, sites } from '../../database/schema'
 import type { Dependencies } from '../../dependencies'
+import { createInspections, type NewInspection } from '../inspections/createInspections'
 import { planDueDates } from './dueDates'
 
 type ScheduleDependencies = Pick<Dependencies, 'clock' | 'database'>
@@ -20,32 +13,27 @@ async function lockScheduleRuns(transaction: Transaction, agencyId: string): Pro
   await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('schedule_runs'), hashtext(${agencyId}))`)
 }
 
-/**
- * Inserts an inspection and its Assignment for each due date, unless the site has that routine inspection on that date.
- * This is one statement, because `createInspections` spends seconds building the SQL for 20,000 rows.
- */
-async function insertDueInspections(
+/** Drops each planned inspection whose site already has one of the same type on the same date. */
+async function omitExistingInspections(
   transaction: Transaction,
-  dueItems: { scheduleId: string; dueDate: string }[]
-): Promise<number> {
-  const scheduleIds = sql.param(dueItems.map(item => item.scheduleId))
-  const dueDates = sql.param(dueItems.map(item => item.dueDate))
-  const { rowCount } = await transaction.execute(sql`
-    with created as (
-      insert into ${inspections} (agency_id, schedule_id, site_id, type_id, assigned_user_id, scheduled_date)
-      select schedule.agency_id, schedule.id, schedule.site_id, schedule.type_id, schedule.assigned_user_id, due_date
-      from unnest(${scheduleIds}::uuid[], ${dueDates}::date[]) as due(schedule_id, due_date)
-      join ${schedules} as schedule on schedule.id = due.schedule_id
-      where not exists (
-        select from ${inspections} as existing
-        where (existing.site_id, existing.type_id, existing.scheduled_date) = (schedule.site_id, schedule.type_id, due_date)
-          and existing.purpose = 'routine' and existing.cancelled_at is null
+  plannedInspections: NewInspection[]
+): Promise<NewInspection[]> {
+  const getKey = (inspection: Pick<NewInspection, 'siteId' | 'typeId' | 'scheduledDate'>) =>
+    `${inspection.siteId}/${inspection.typeId}/${inspection.scheduledDate}`
+  const siteIds = sql.param(plannedInspections.map(inspection => inspection.siteId))
+  const dates = sql.param(plannedInspections.map(inspection => inspection.scheduledDate))
+  const existingInspections = await transaction
+    .select({ siteId: inspections.siteId, typeId: inspections.typeId, scheduledDate: inspections.scheduledDate })
+    .from(inspections)
+    .where(
+      and(
+        sql`(${inspections.siteId}, ${inspections.scheduledDate}) in (select * from unnest(${siteIds}::uuid[], ${dates}::date[]))`,
+        eq(inspections.purpose, 'routine'),
+        isNull(inspections.cancelledAt)
       )
-      returning id, assignment_id, assigned_user_id
     )
-    insert into ${assignments} (id, inspection_id, to_user_id, source)
-    select assignment_id, id, assigned_user_id, 'schedule' from created`)
-  return rowCount ?? 0
+  const existingKeys = new Set(existingInspections.map(getKey))
+  return plannedInspections.filter(inspection => !existingKeys.has(getKey(inspection)))
 }
 
 async function assignDueInspections(transaction: Transaction, agency: Agency, now: Date): Promise<number> {
@@ -66,9 +54,20 @@ async function assignDueInspections(transaction: Transaction, agency: Agency, no
     .for('no key update', { of: schedules })
 
   const plans = dueSchedules.map(({ schedule }) => ({ schedule, ...planDueDates(schedule, today) }))
-  const createdCount = await insertDueInspections(
+  const plannedInspections = plans.flatMap(({ schedule: { id, siteId, typeId, assignedUserId }, dueDates }) =>
+    dueDates.map(scheduledDate => ({
+      agencyId: agency.id,
+      scheduleId: id,
+      siteId,
+      typeId,
+      assignedUserId,
+      scheduledDate
+    }))
+  )
+  const createdInspections = await createInspections(
     transaction,
-    plans.flatMap(({ schedule, dueDates }) => dueDates.map(dueDate => ({ scheduleId: schedule.id, dueDate })))
+    await omitExistingInspections(transaction, plannedInspections),
+    'schedule'
   )
 
   const scheduleIds = sql.param(plans.map(plan => plan.schedule.id))
@@ -78,8 +77,10 @@ async function assignDueInspections(transaction: Transaction, agency: Agency, no
     .set({ nextDueDate: sql`plan.due_date` })
     .from(sql`unnest(${scheduleIds}::uuid[], ${nextDueDates}::date[]) as plan(schedule_id, due_date)`)
     .where(eq(schedules.id, sql`plan.schedule_id`))
-  await transaction.insert(scheduleRuns).values({ agencyId: agency.id, createdCount, ranAt: now })
-  return createdCount
+  await transaction
+    .insert(scheduleRuns)
+    .values({ agencyId: agency.id, createdCount: createdInspections.length, ranAt: now })
+  return createdInspections.length
 }
 
 /** Assigns every inspection that is due or within its lead time, and returns how many were created. */

@@ -24,6 +24,7 @@ export const FORM_CSS = /* css */ `
 .input[type='file'] { padding: var(--space-md); border-style: dashed; background: var(--color-background); }
 .input::file-selector-button { margin-right: var(--space-md); }
 textarea.input { resize: vertical; }
+textarea.input[rows='1'] { field-sizing: content; padding-block: 10px; }
 select.input { padding-right: var(--space-xxl); appearance: none; text-overflow: ellipsis; }
 .select { display: grid; grid-template-columns: minmax(0, 1fr); align-items: center; }
 .select > * { grid-area: 1 / 1; }

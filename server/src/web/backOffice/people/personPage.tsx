@@ -3,14 +3,14 @@ import { and, eq } from 'drizzle-orm'
 import type { JSX } from 'hono/jsx/jsx-runtime'
 import { inspections, schedules, type User } from '../../../database/schema'
 import { isOpenInspection } from '../../../modules/inspections/conditions'
-import { Button, Card, ConfirmButton, Form, type FormState, Notice, SelectField, type Option } from '../../components'
+import { Button, Card, ConfirmButton, type FormState, Notice, SelectField, type Option } from '../../components'
 import type { BackOfficeContext } from '../context'
 import { EditorForm, getFormStatus } from '../editors'
 import { filterActiveOptions, listInspectorOptions } from '../options'
 import { renderPage } from '../renderPage'
 import { PEOPLE_PARENT, PersonBadge, PersonFields } from './personFields'
 
-type PersonPageState = { detailsForm?: FormState; transferForm?: FormState; refusal?: string }
+type PersonPageState = { detailsForm?: FormState; refusal?: string }
 
 export async function listSuccessorOptions(context: BackOfficeContext, person: User): Promise<Option[]> {
   return filterActiveOptions(await listInspectorOptions(context)).filter(option => option.value !== person.id)
@@ -60,7 +60,7 @@ function AccessCard({ person }: { person: User }): JSX.Element {
 export async function renderPerson(
   context: BackOfficeContext,
   person: User,
-  { detailsForm, transferForm, refusal }: PersonPageState = {}
+  { detailsForm, refusal }: PersonPageState = {}
 ): Promise<Response> {
   const { database, agency } = context.var
   const [scheduleCount, inspectionCount, successorOptions] = await Promise.all([
@@ -76,7 +76,7 @@ export async function renderPerson(
 
   return renderPage(
     context,
-    { title: displayName, parent: PEOPLE_PARENT, status: refusal ? 409 : getFormStatus(detailsForm ?? transferForm) },
+    { title: displayName, parent: PEOPLE_PARENT, status: refusal ? 409 : getFormStatus(detailsForm) },
     <>
       {refusal && <Notice tone="danger">{refusal}</Notice>}
       <div class="detail-layout">
@@ -98,16 +98,24 @@ export async function renderPerson(
                 </a>{' '}
                 and <a href={`/admin/schedules?inspector=${person.id}`}>{formatCount(scheduleCount, 'schedule')}</a>.
               </p>
-              <Form state={transferForm} action={`${path}/transfer`}>
+              <ConfirmButton
+                id="transfer"
+                action={`${path}/transfer`}
+                label="Move work"
+                title={`Move the work of ${displayName}?`}
+                variant="secondary"
+              >
+                <p>
+                  All their schedules and open inspections go to one colleague. Completed inspections stay, to be
+                  submitted.
+                </p>
                 <SelectField
                   name="toUserId"
-                  label="Move all of it to"
+                  label="Move to"
                   emptyLabel="Choose an inspector"
-                  hint="Completed inspections stay, to be submitted."
                   options={successorOptions}
                 />
-                <Button>Move work</Button>
-              </Form>
+              </ConfirmButton>
             </Card>
           )}
         </div>

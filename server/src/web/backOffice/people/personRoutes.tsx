@@ -98,8 +98,9 @@ async function saveActiveState(context: BackOfficeContext, active: boolean): Pro
 async function saveTransfer(context: BackOfficeContext): Promise<Response> {
   const person = await loadPerson(context)
   const toUserId = createOptionSchema('an inspector', await listSuccessorOptions(context, person))
-  const { data, form } = await parseForm(context, z.object({ toUserId }))
-  if (!data) return renderPerson(context, person, { transferForm: form })
+  const { data } = await parseForm(context, z.object({ toUserId }))
+  if (!data)
+    return renderPerson(context, person, { refusal: 'Nothing was moved. Choose the inspector to move the work to.' })
   const { scheduleCount, inspectionCount } = await transferWork(context.var.database, person, data.toUserId)
   return redirectToPerson(
     context,

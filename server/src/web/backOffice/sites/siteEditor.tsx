@@ -80,9 +80,15 @@ async function renderForm(context: BackOfficeContext, record?: SiteRecord, form?
       <h2>Owner contact</h2>
       <div class="columns">
         <TextField name="contactName" label="Contact name" isOptional />
-        <TextField name="contactEmail" label="Contact email" type="email" isOptional />
         <TextField name="contactPhone" label="Contact phone" type="tel" isOptional />
       </div>
+      <TextField
+        name="contactEmail"
+        label="Contact email"
+        type="email"
+        hint="Inspection reports are sent here."
+        isOptional
+      />
       {fields.length > 0 && (
         <>
           <h2>Custom fields</h2>

@@ -13,12 +13,7 @@ export const siteSchema = z
     name: createTextSchema('the site name'),
     businessName: createOptionalTextSchema('the business name'),
     facilityId: createOptionalTextSchema('the facility ID'),
-    cersId: allowBlank(
-      z
-        .string()
-        .trim()
-        .regex(/^\d{8,9}$/, 'Enter the CERS ID as 8 or 9 digits.')
-    ),
+    cersId: createOptionalTextSchema('the CERS ID'),
     cersFacilityType: createOptionalTextSchema('the CERS facility type'),
     address: createTextSchema('the street address'),
     city: createOptionalTextSchema('the city'),
