@@ -2,6 +2,7 @@
 export type DatePickerProps = {
   /** Names the date being chosen, such as "Due date". */
   title: string
+  /** Lies between `minimumDate` and `maximumDate`. */
   initialDate: string
   minimumDate?: string
   maximumDate?: string

@@ -3,13 +3,13 @@ import { useEffect, useEffectEvent } from 'react'
 
 import type { DatePickerProps } from '@/domain/ports/DatePicker'
 
-import { clampInitialDate, getPickerRange, toCalendarDate, toPickerDate } from './pickerDates'
+import { getPickerRange, toCalendarDate, toPickerDate } from './pickerDates'
 
 /** Opens the system dialog once. The library's component reopens it, losing the selection, whenever a callback changes. */
 export function AndroidDatePicker(props: DatePickerProps): null {
   const selectDate = useEffectEvent((date: Date) => props.onSelect(toCalendarDate(date)))
   const dismiss = useEffectEvent(() => props.onDismiss())
-  const getDates = useEffectEvent(() => ({ value: toPickerDate(clampInitialDate(props)), ...getPickerRange(props) }))
+  const getDates = useEffectEvent(() => ({ value: toPickerDate(props.initialDate), ...getPickerRange(props) }))
 
   useEffect(() => {
     DateTimePickerAndroid.open({

@@ -5,26 +5,22 @@ import { Modal, ScrollView, View } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { Text } from '@/components/Text'
+import { SCRIM_COLOR } from '@/constants/theme'
 import type { DatePickerProps } from '@/domain/ports/DatePicker'
 import { createStyles, useColors, useColorSchemeName } from '@/hooks/useTheme'
 
-import { clampInitialDate, getPickerRange, toCalendarDate, toPickerDate } from './pickerDates'
+import { getPickerRange, toCalendarDate, toPickerDate } from './pickerDates'
 
 /** iOS has no date dialog, only a calendar view that reports every change, so this adds the dialog and its buttons. */
 export function IosDatePicker(props: DatePickerProps): ReactElement {
-  const { title, onSelect, onDismiss } = props
-  const [date, setDate] = useState(() => clampInitialDate(props))
+  const { title, initialDate, onSelect, onDismiss } = props
+  const [date, setDate] = useState(initialDate)
   const colors = useColors()
   const colorScheme = useColorSchemeName()
   const styles = useStyles()
 
   return (
-    <Modal
-      transparent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onDismiss}
-    >
+    <Modal transparent animationType="fade" onRequestClose={onDismiss}>
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.centered} alwaysBounceVertical={false}>
         <View aria-modal onAccessibilityEscape={onDismiss} style={styles.dialog}>
           <Text role="heading" variant="heading" style={styles.title}>
@@ -51,7 +47,7 @@ export function IosDatePicker(props: DatePickerProps): ReactElement {
 }
 
 const useStyles = createStyles(colors => ({
-  backdrop: { backgroundColor: 'rgba(0, 0, 0, 0.5)' },
+  backdrop: { backgroundColor: SCRIM_COLOR },
   centered: { alignItems: 'center', flexGrow: 1, justifyContent: 'center' },
   // The calendar is about 320 pt wide and cannot shrink, so only the title and the buttons are padded.
   dialog: {

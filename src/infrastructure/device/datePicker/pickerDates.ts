@@ -22,10 +22,3 @@ export function getPickerRange({ minimumDate, maximumDate }: DatePickerProps): {
     maximumDate: maximumDate ? dayjs(maximumDate).endOf('day').toDate() : undefined
   }
 }
-
-/** Returns `initialDate`, or the nearest date of the range when it lies outside. */
-export function clampInitialDate({ initialDate, minimumDate, maximumDate }: DatePickerProps): string {
-  if (minimumDate && initialDate < minimumDate) return minimumDate
-
-  return maximumDate && initialDate > maximumDate ? maximumDate : initialDate
-}
