@@ -47,10 +47,10 @@ export async function insertAddressPoints(
 }
 
 /** An uncompressed PMTiles 3 archive with the bounds -122, 38, -121, 39 and one tile, which has no features. */
-export function buildBasemapArchive({ layerIds = ['earth', 'roads'], tileType = 1 } = {}): Buffer {
+export function buildBasemapArchive({ layerIds = ['earth', 'roads'], tileType = 1, attribution = '' } = {}): Buffer {
   const tile = Buffer.from([0x1a, 0x08, 0x78, 0x02, 0x0a, 0x04, ...Buffer.from('none')])
   const directory = Buffer.from([1, 0, 1, tile.length, 1])
-  const metadata = Buffer.from(JSON.stringify({ vector_layers: layerIds.map(id => ({ id })) }))
+  const metadata = Buffer.from(JSON.stringify({ attribution, vector_layers: layerIds.map(id => ({ id })) }))
   const header = Buffer.alloc(127)
   const metadataOffset = header.length + directory.length
   const tileOffset = metadataOffset + metadata.length

@@ -3,16 +3,21 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { Text } from '@/components/Text'
+import { useSettings } from '@/hooks/useSettings'
 import { createStyles } from '@/hooks/useTheme'
+
+/** For an archive that names no source: the Protomaps schema is built from OpenStreetMap. */
+const DEFAULT_ATTRIBUTION = '© OpenStreetMap contributors'
 
 /** The credit that the basemap's license requires, in the bottom left corner of the map. */
 export function Attribution(): ReactElement {
   const styles = useStyles()
+  const attribution = useSettings()?.agency.basemap?.attribution ?? DEFAULT_ATTRIBUTION
 
   return (
     <View style={styles.container}>
-      <Text color="textSecondary" allowFontScaling={false} style={styles.text}>
-        © OpenStreetMap contributors
+      <Text color="textSecondary" allowFontScaling={false} numberOfLines={1} style={styles.text}>
+        {attribution}
       </Text>
     </View>
   )
@@ -24,6 +29,7 @@ const useStyles = createStyles(colors => ({
     borderTopRightRadius: RADII.badge,
     bottom: 0,
     left: 0,
+    maxWidth: '100%',
     paddingHorizontal: SPACING.xs,
     pointerEvents: 'none',
     position: 'absolute'

@@ -1,25 +1,32 @@
 import Download from 'lucide-react-native/icons/download'
-import HardDrive from 'lucide-react-native/icons/hard-drive'
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import { type ComponentProps, type ReactElement, useState } from 'react'
+import { type ReactElement, useState } from 'react'
+import { View } from 'react-native'
 
-import { Banner } from '@/components/Banner'
+import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { ProgressBar } from '@/components/ProgressBar'
+import { Row } from '@/components/Row'
 import { Text } from '@/components/Text'
 import { useSyncStatus } from '@/hooks/useSyncStatus'
 import { formatBytes } from '@/utils/format'
 
-import { useBasemapDownload, useBasemapProgress } from './useBasemap'
+import { Notice } from './Notice'
+import { useBasemapDownload, useBasemapProgress, useBasemapUri } from './useBasemap'
 
-/** The street map's download: its progress, or what stands in its way. */
+/** The street map's download: its progress, or what prevents it. */
 export function BasemapNotice(): ReactElement | null {
   const { outcome, byteCount, retry, allowCellular } = useBasemapDownload()
   const progress = useBasemapProgress()
+  const hasBasemap = Boolean(useBasemapUri())
   const isOnline = useSyncStatus(status => status.isOnline)
   const [dismissedOutcome, setDismissedOutcome] = useState<typeof outcome>()
   const size = formatBytes(byteCount)
 
+  if (!isOnline) {
+    return byteCount > 0 && !hasBasemap ? (
+      <Notice icon={Download} text="The street map downloads when you’re online" />
+    ) : null
+  }
   if (progress !== null) {
     return (
       <Card isFloating>
@@ -30,31 +37,38 @@ export function BasemapNotice(): ReactElement | null {
       </Card>
     )
   }
-  if (!isOnline || !outcome || outcome === 'current' || outcome === dismissedOutcome) return null
+  if (!outcome || outcome === 'current' || outcome === dismissedOutcome) return null
 
-  const banners: Record<typeof outcome, ComponentProps<typeof Banner>> = {
+  const { title, message, action } = {
     needs_cellular_consent: {
-      tone: 'accent',
-      icon: Download,
-      title: `Street map, ${size}`,
+      title: `${hasBasemap ? 'New street map' : 'Street map'}, ${size}`,
       message: 'Download it on cellular data, or wait for Wi-Fi.',
       action: { label: 'Download', onPress: allowCellular }
     },
     insufficient_storage: {
-      tone: 'warning',
-      icon: HardDrive,
       title: 'No room for the street map',
       message: `It needs ${size}. Free up space on this phone.`,
       action: { label: 'Retry', onPress: retry }
     },
     failed: {
-      tone: 'warning',
-      icon: TriangleAlert,
       title: 'The street map didn’t download',
-      message: 'Pins and parcels still work.',
+      message: hasBasemap ? 'The previous one is still in use.' : 'Pins and parcels still work.',
       action: { label: 'Retry', onPress: retry }
     }
-  }
+  }[outcome]
 
-  return <Banner variant="card" {...banners[outcome]} onDismiss={() => setDismissedOutcome(outcome)} />
+  return (
+    <Card isFloating>
+      <View role="status">
+        <Text weight={600}>{title}</Text>
+        <Text variant="secondary" color="textSecondary">
+          {message}
+        </Text>
+      </View>
+      <Row isWrapping>
+        <Button label="Not now" variant="secondary" isCompact isExpanded onPress={() => setDismissedOutcome(outcome)} />
+        <Button {...action} isCompact isExpanded />
+      </Row>
+    </Card>
+  )
 }

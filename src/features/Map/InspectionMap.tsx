@@ -147,7 +147,7 @@ export function InspectionMap({
             <SearchResults query={query.trim()} sites={sites} onSelectSite={showSite} onSelectAddress={showAddress} />
           ) : (
             <>
-              <BasemapNotice />
+              {selection ? null : <BasemapNotice />}
               <LayerNotice parcelStatus={parcels.status} addressStatus={addressPoints.status} onRetry={retryLayers} />
               {selection ? null : <PinNotice inspections={inspections} hasFilter={activeFilterCount > 0} />}
             </>

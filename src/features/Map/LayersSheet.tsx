@@ -1,12 +1,10 @@
-import { SPACING } from '@placard/core'
 import LandPlot from 'lucide-react-native/icons/land-plot'
 import MapPinHouse from 'lucide-react-native/icons/map-pin-house'
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, Switch, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Card, RowGroup } from '@/components/Card'
 import { Icon } from '@/components/Icon'
-import { ListRow } from '@/components/ListRow'
 import { Row } from '@/components/Row'
 import { SectionLabel } from '@/components/SectionLabel'
 import { Sheet } from '@/components/Sheet'
@@ -15,6 +13,7 @@ import { STATUS_APPEARANCES } from '@/constants/statusAppearance'
 import { type ColorName, TONES } from '@/constants/theme'
 import { useColors } from '@/hooks/useTheme'
 
+import { SwitchRow } from './SwitchRow'
 import type { LayerSwitches } from './useAreaLayers'
 
 const LAYERS = [
@@ -38,25 +37,15 @@ function LegendRow({ label, color, children }: { label: string; color: ColorName
 type Props = { switches: LayerSwitches; onChange: (switches: LayerSwitches) => void; onClose: () => void }
 
 export function LayersSheet({ switches, onChange, onClose }: Props): ReactElement {
-  const colors = useColors()
-
   return (
     <Sheet title="Map layers" onClose={onClose}>
       <RowGroup>
         {LAYERS.map(({ name, ...rowProps }) => (
-          <ListRow
+          <SwitchRow
             key={name}
             {...rowProps}
-            trailing={
-              <Switch
-                aria-label={rowProps.title}
-                hitSlop={SPACING.md}
-                value={switches[name]}
-                trackColor={{ false: colors.inputBorder, true: colors.accent }}
-                thumbColor={colors.onHeader}
-                onValueChange={isShown => onChange({ ...switches, [name]: isShown })}
-              />
-            }
+            isOn={switches[name]}
+            onChange={isOn => onChange({ ...switches, [name]: isOn })}
           />
         ))}
       </RowGroup>

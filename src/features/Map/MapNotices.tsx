@@ -1,5 +1,4 @@
-import { formatCount, RADII, SPACING } from '@placard/core'
-import type { LucideIcon } from 'lucide-react-native'
+import { formatCount } from '@placard/core'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import Info from 'lucide-react-native/icons/info'
 import LoaderCircle from 'lucide-react-native/icons/loader-circle'
@@ -9,30 +8,12 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in'
 import type { ReactElement } from 'react'
 
 import { Banner } from '@/components/Banner'
-import { Icon } from '@/components/Icon'
-import { Row } from '@/components/Row'
-import { Text } from '@/components/Text'
-import { FLOATING_SHADOW } from '@/constants/theme'
 import type { VisibleInspection } from '@/features/InspectionList/selectInspections'
 import { useSyncStatus } from '@/hooks/useSyncStatus'
-import { createStyles } from '@/hooks/useTheme'
 
 import { toLonLat } from './createPins'
+import { Notice } from './Notice'
 import type { LayerStatus } from './useAreaLayers'
-
-function Notice({ icon, text, isWarning }: { icon: LucideIcon; text: string; isWarning?: boolean }): ReactElement {
-  const styles = useStyles()
-  const color = isWarning ? 'warning' : 'textSecondary'
-
-  return (
-    <Row role="status" style={[styles.notice, isWarning && styles.warning]}>
-      <Icon icon={icon} color={color} size={16} />
-      <Text variant="badge" color={color} style={styles.text}>
-        {text}
-      </Text>
-    </Row>
-  )
-}
 
 type LayerNoticeProps = { parcelStatus: LayerStatus; addressStatus: LayerStatus; onRetry: () => void }
 
@@ -81,20 +62,3 @@ export function PinNotice({ inspections, hasFilter }: PinNoticeProps): ReactElem
     <Notice icon={MapPinOff} text={`${formatCount(unmappedCount, 'inspection')} not on the map`} />
   ) : null
 }
-
-const useStyles = createStyles(colors => ({
-  notice: {
-    alignSelf: 'flex-start',
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderRadius: RADII.control,
-    borderWidth: 1,
-    maxWidth: '100%',
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    pointerEvents: 'none',
-    ...FLOATING_SHADOW
-  },
-  warning: { backgroundColor: colors.warningTint },
-  text: { flexShrink: 1 }
-}))

@@ -1,5 +1,6 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query'
 import round from 'lodash/round'
+import { useEffect } from 'react'
 import { create } from 'zustand'
 
 import { getBasemapUri } from '@/domain/useCases/basemap/getBasemapUri'
@@ -66,6 +67,13 @@ export function useBasemapDownload(): BasemapDownload {
     staleTime: ({ state }) => (state.data === 'current' ? Infinity : 0),
     refetchInterval: ({ state }) => state.data !== 'current' && RETRY_INTERVAL_MS
   })
+
+  // Moving from cellular to Wi-Fi does not change `isOnline`.
+  useEffect(() => {
+    if (data !== 'needs_cellular_consent') return undefined
+
+    return dependencies.network.subscribe(isConnected => isConnected && void refetch({ cancelRefetch: false }))
+  }, [data, dependencies.network, refetch])
 
   function retry() {
     void refetch({ cancelRefetch: false })

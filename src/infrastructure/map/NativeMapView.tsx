@@ -2,7 +2,7 @@ import { Camera, type CameraRef, Map, type MapRef } from '@maplibre/maplibre-rea
 import { useQuery } from '@tanstack/react-query'
 import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react'
 
-import type { MapCamera, MapViewProps } from '@/domain/ports/MapView'
+import type { MapCamera, MapPressTarget, MapViewProps } from '@/domain/ports/MapView'
 
 import { installMapAssets } from './installMapAssets'
 import { NativeOverlay } from './NativeOverlay'
@@ -22,6 +22,13 @@ function MapWithAssets(props: MapViewProps & { resourceDirectoryUrl: string }): 
     () => JSON.stringify(createMapStyle({ colorScheme, basemapUri, resourceDirectoryUrl })),
     [colorScheme, basemapUri, resourceDirectoryUrl]
   )
+
+  // A stable handler keeps the overlays from rendering, and serializing their data, whenever the screen does.
+  const onPressRef = useRef(onPress)
+  useEffect(() => {
+    onPressRef.current = onPress
+  })
+  const reportPress = useCallback((target: MapPressTarget) => onPressRef.current?.(target), [])
 
   const moveCamera = useCallback((target: MapCamera) => {
     void cameraRef.current?.setStop({ ...target, duration: CAMERA_ANIMATION_MS, easing: 'ease' })
@@ -62,7 +69,7 @@ function MapWithAssets(props: MapViewProps & { resourceDirectoryUrl: string }): 
       onRegionDidChange={({ nativeEvent }) =>
         onViewportChange?.({ bounds: nativeEvent.bounds, zoom: nativeEvent.zoom })
       }
-      onPress={() => onPress?.({ kind: 'background' })}
+      onPress={() => reportPress({ kind: 'background' })}
     >
       <Camera ref={cameraRef} initialViewState={initialCamera} maxZoom={MAX_ZOOM} />
       {overlays.map(overlay => (
@@ -70,7 +77,7 @@ function MapWithAssets(props: MapViewProps & { resourceDirectoryUrl: string }): 
           key={overlay.id}
           overlay={overlay}
           data={overlayData[overlay.id]}
-          onPress={onPress}
+          onPress={reportPress}
           moveCamera={moveCamera}
         />
       ))}

@@ -8,7 +8,7 @@ import type { FeatureCollection } from 'geojson'
 import { memo, type ReactElement, useRef } from 'react'
 import type { NativeSyntheticEvent } from 'react-native'
 
-import type { MapCamera, MapViewProps } from '@/domain/ports/MapView'
+import type { MapCamera, MapPressTarget } from '@/domain/ports/MapView'
 
 import { resolvePress } from './resolvePress'
 import { getAnchorLayerId } from './style/createMapStyle'
@@ -17,7 +17,7 @@ import type { Overlay } from './style/overlays'
 type Props = {
   overlay: Overlay
   data: FeatureCollection
-  onPress: MapViewProps['onPress']
+  onPress: (target: MapPressTarget) => void
   moveCamera: (camera: MapCamera) => void
 }
 
@@ -31,7 +31,7 @@ export const NativeOverlay = memo(function NativeOverlay({ overlay, data, onPres
     event.stopPropagation()
     const press = resolvePress(id, event.nativeEvent.features, event.nativeEvent.lngLat)
     if (press.kind !== 'cluster') {
-      onPress?.(press)
+      onPress(press)
     } else if (sourceRef.current) {
       moveCamera({ center: press.center, zoom: await sourceRef.current.getClusterExpansionZoom(press.clusterId) })
     }

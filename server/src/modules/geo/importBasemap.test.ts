@@ -52,6 +52,14 @@ describe('importBasemap', () => {
     })
   })
 
+  it("stores the archive's attribution as plain text", async () => {
+    const { importArchive, readAgency } = await setUpAgency()
+
+    await importArchive(buildBasemapArchive({ attribution: '<a href="/copyright">&copy; OpenStreetMap</a>' }))
+
+    expect((await readAgency()).basemapAttribution).toBe('© OpenStreetMap contributors')
+  })
+
   it('deletes the archive that it replaces', async () => {
     const { importArchive } = await setUpAgency()
 

@@ -27,7 +27,12 @@ export async function importBasemap(
     )
     await transaction
       .update(agencies)
-      .set({ basemapKey, basemapByteCount: archive.byteCount, defaultBounds: agency.defaultBounds ?? archive.bounds })
+      .set({
+        basemapKey,
+        basemapByteCount: archive.byteCount,
+        basemapAttribution: archive.attribution,
+        defaultBounds: agency.defaultBounds ?? archive.bounds
+      })
       .where(eq(agencies.id, agencyId))
     return agency.basemapKey
   })

@@ -1,18 +1,32 @@
-import { MAX_IMPORT_BYTES, type Bounds } from '@placard/core'
+import { MAX_IMPORT_BYTES, MAX_SHORT_TEXT_LENGTH, type Bounds } from '@placard/core'
 import { openAsBlob } from 'node:fs'
 import { Compression, PMTiles, TileType } from 'pmtiles'
 import { z } from 'zod'
 import { ApiError } from '../../errors'
 
-export type BasemapArchive = { byteCount: number; bounds: Bounds; maxZoom: number }
+export type BasemapArchive = { byteCount: number; bounds: Bounds; maxZoom: number; attribution: string | null }
 
 /** Together, these tell the Protomaps schema from OpenMapTiles and Shortbread, which the app's style cannot draw. */
 const REQUIRED_LAYER_IDS = ['earth', 'roads']
 
-const MetadataSchema = z.object({ vector_layers: z.array(z.object({ id: z.string() })) })
+const MetadataSchema = z.object({
+  attribution: z.string().nullish(),
+  vector_layers: z.array(z.object({ id: z.string() }))
+})
 
 function rejectFile(reason: string): never {
   throw new ApiError('invalid_file', `The basemap ${reason}`)
+}
+
+/** An archive's attribution is HTML. OpenStreetMap asks to be credited as its contributors. */
+function getAttributionText(html: string): string | null {
+  const text = html
+    .slice(0, MAX_SHORT_TEXT_LENGTH)
+    .replaceAll(/<[^>]*(>|$)/g, '')
+    .replaceAll('&copy;', '©')
+    .replaceAll('&amp;', '&')
+    .replace(/OpenStreetMap(?! contributors)/, 'OpenStreetMap contributors')
+  return text.trim() || null
 }
 
 /** Rejects with `invalid_file` unless the file is a complete archive that the app can draw. */
@@ -40,6 +54,7 @@ export async function readBasemapArchive(filePath: string): Promise<BasemapArchi
   return {
     byteCount: file.size,
     bounds: [header.minLon, header.minLat, header.maxLon, header.maxLat],
-    maxZoom: header.maxZoom
+    maxZoom: header.maxZoom,
+    attribution: getAttributionText(metadata.data?.attribution ?? '')
   }
 }

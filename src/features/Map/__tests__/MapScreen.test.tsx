@@ -53,7 +53,7 @@ async function openMap(records: Partial<SyncPage> = {}, deviceState: Partial<Fak
   renderApp(services, '/map')
   await screen.findByTestId('mock-map')
 
-  return { api, device: services.device }
+  return { api, device: services.device, fileStore: services.fileStore }
 }
 
 describe('MapScreen pins', () => {
@@ -173,7 +173,7 @@ describe('MapScreen parcels', () => {
     emitMapEvent('viewportChange', STREET_VIEWPORT)
     fireEvent.press(screen.getByRole('button', { name: 'Map layers' }))
 
-    fireEvent(screen.getByLabelText('Parcels'), 'valueChange', false)
+    fireEvent.press(screen.getByRole('switch', { name: /Parcels/ }))
 
     expect(getMapProps().parcels).toBeUndefined()
   })
@@ -202,9 +202,29 @@ describe('MapScreen search', () => {
 })
 
 describe('MapScreen basemap', () => {
-  test('asks before downloading a large basemap on cellular', async () => {
-    const settings = buildAgencySettings({ basemap: { key: 'a.pmtiles', byteCount: 62_000_000 } })
+  const settings = buildAgencySettings({ basemap: { key: 'a.pmtiles', byteCount: 62_000_000 } })
 
+  test('says offline that the street map is still to be downloaded', async () => {
+    await openMap({ settings })
+
+    expect(screen.getByText('The street map downloads when you’re online')).toBeOnTheScreen()
+  })
+
+  test('starts the download when the phone moves from cellular to Wi-Fi', async () => {
+    const { device, fileStore } = await openMap({ settings }, { isOnline: true, isCellular: true })
+    jest
+      .spyOn(fileStore, 'download')
+      .mockImplementation(
+        ({ onProgress }) => new Promise(() => onProgress?.({ receivedBytes: 31_000_000, totalBytes: null }))
+      )
+    await screen.findByText(/Street map, 62 MB/)
+
+    act(() => device.setState({ isCellular: false }))
+
+    expect(await screen.findByText('Downloading the street map · 50% of 62 MB')).toBeOnTheScreen()
+  })
+
+  test('asks before downloading a large basemap on cellular', async () => {
     await openMap({ settings }, { isOnline: true, isCellular: true })
 
     expect(await screen.findByText(/Street map, 62 MB/)).toBeOnTheScreen()

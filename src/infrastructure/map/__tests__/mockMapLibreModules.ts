@@ -4,6 +4,7 @@ import { TurboModuleRegistry } from 'react-native'
 export const mockMapLibre = {
   getClusterExpansionZoom: jest.fn(async () => 14),
   getViewState: jest.fn(async () => ({ bounds: [-122, 38, -121, 39], zoom: 9 })),
+  getConstants: () => ({}),
   setStop: jest.fn(),
   onLog: () => ({ remove: () => undefined })
 }
