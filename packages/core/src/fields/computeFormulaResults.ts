@@ -39,8 +39,12 @@ export function computeSiteFormulaResults(fields: SiteFields): FormulaFieldResul
   return evaluateSite(fields, createFieldValueReader(fields.values)).results
 }
 
+export function isScoreDefinition(definition: Pick<FieldDefinition, 'key'>): boolean {
+  return definition.key.toLowerCase() === SCORE_KEY
+}
+
 export function findScoreResult(inspectionResults: readonly FormulaFieldResult[]): FormulaResult | undefined {
-  return inspectionResults.find(({ definition }) => definition.key.toLowerCase() === SCORE_KEY)?.result
+  return inspectionResults.find(({ definition }) => isScoreDefinition(definition))?.result
 }
 
 /** Null when the inspection has no formula with the key `score`, or that formula has no value. */

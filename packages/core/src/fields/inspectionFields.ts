@@ -27,6 +27,7 @@ export function getFieldDefinitions(
     .sort((left, right) => left.sortIndex - right.sortIndex)
 }
 
+/** Of two records for the same field, the later one wins. */
 export function createFieldValueReader(values: readonly FieldValueRecord[]): FieldValueReader {
   const valuesByKey = new Map(values.map(record => [`${record.defId}/${record.recordId}`, record.value]))
   return (defId, recordId) => valuesByKey.get(`${defId}/${recordId}`) ?? null

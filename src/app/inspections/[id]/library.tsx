@@ -1,0 +1,1 @@
+export { ViolationLibraryScreen as default } from '@/features/ViolationLibrary/ViolationLibraryScreen'

@@ -1,0 +1,1 @@
+export { OpenViolationsScreen as default } from '@/features/OpenViolations/OpenViolationsScreen'

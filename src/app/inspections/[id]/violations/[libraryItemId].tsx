@@ -1,0 +1,1 @@
+export { ViolationEditScreen as default } from '@/features/ViolationEdit/ViolationEditScreen'

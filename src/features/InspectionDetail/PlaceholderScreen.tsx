@@ -1,0 +1,15 @@
+import type { ReactElement, ReactNode } from 'react'
+
+import { Screen, ScreenScrollView } from '@/components/Screen'
+import { ScreenHeader } from '@/components/ScreenHeader'
+import { useGoBack } from '@/hooks/useGoBack'
+
+/** The frame of a loading, error or not-found state. */
+export function PlaceholderScreen({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title={title} onBack={useGoBack()} />
+      <ScreenScrollView>{children}</ScreenScrollView>
+    </Screen>
+  )
+}
