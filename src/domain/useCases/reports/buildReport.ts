@@ -1,6 +1,5 @@
 import {
   computeScore,
-  formatSiteAddress,
   getCalendarDate,
   getReportFields,
   type InspectionReport,
@@ -8,7 +7,7 @@ import {
 } from '@placard/core'
 
 import type { InspectionDetail } from '@/database/queries/inspectionDetail'
-import { getTypeName, getUserName } from '@/domain/entities/describeInspection'
+import { formatSiteAddress, getTypeName, getUserName } from '@/domain/entities/describeInspection'
 import { getInspectionFields } from '@/domain/entities/inspectionRules'
 import type { Signature } from '@/domain/entities/records'
 import { isRepeatViolation } from '@/domain/entities/violationHistory'
