@@ -5,7 +5,7 @@ import type { SecureStore } from '@/domain/ports/SecureStore'
 import type { Services } from '@/services'
 import { convertBase64ToBase64Url } from '@/infrastructure/device/base64Url'
 
-import type { FakeDevice } from './fakeDevice'
+import type { FakeDevice, FakeDeviceState } from './fakeDevice'
 
 type FakeDevicePorts = Pick<
   Services,
@@ -39,7 +39,7 @@ export function createFakeDevicePorts(device: FakeDevice, { secureStorage, choos
     appInfo: { version: '1.0.0' },
     appLifecycle: {
       isInForeground: () => getState().isInForeground,
-      subscribe: listener => subscribeToFlag(device, 'isInForeground', listener)
+      subscribe: listener => subscribeToFlags(device, ['isInForeground'], () => listener(getState().isInForeground))
     },
     clock: { now: () => new Date(Date.now() + getState().clockOffsetMs) },
     crypto: { createUuid: () => crypto.randomUUID(), hashSha256 },
@@ -54,7 +54,7 @@ export function createFakeDevicePorts(device: FakeDevice, { secureStorage, choos
     network: {
       isOnline: async () => getState().isOnline,
       isCellular: async () => getState().isCellular,
-      subscribe: listener => subscribeToFlag(device, 'isOnline', listener)
+      subscribe: listener => subscribeToFlags(device, ['isOnline', 'isCellular'], () => listener(getState().isOnline))
     },
     photoPicker: createFakePhotoPicker(device, chooseImages),
     printer: {
@@ -75,13 +75,9 @@ export function createFakeDevicePorts(device: FakeDevice, { secureStorage, choos
   }
 }
 
-function subscribeToFlag(
-  device: FakeDevice,
-  flag: 'isOnline' | 'isInForeground',
-  listener: (value: boolean) => void
-): () => void {
+function subscribeToFlags(device: FakeDevice, flags: (keyof FakeDeviceState)[], listener: () => void): () => void {
   return device.subscribe((state, previousState) => {
-    if (state[flag] !== previousState[flag]) listener(state[flag])
+    if (flags.some(flag => state[flag] !== previousState[flag])) listener()
   })
 }
 

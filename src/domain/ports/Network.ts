@@ -3,6 +3,6 @@ export type Network = {
   isOnline: () => Promise<boolean>
   /** Resolves to true on a cellular or otherwise metered connection. */
   isCellular: () => Promise<boolean>
-  /** Calls `listener` when the state changes, and possibly once with the current state. Returns the unsubscribe function. */
+  /** Calls `listener` when either state changes, and possibly once at the start. Returns the unsubscribe function. */
   subscribe: (listener: (isOnline: boolean) => void) => () => void
 }

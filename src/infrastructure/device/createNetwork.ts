@@ -9,23 +9,23 @@ export function createNetwork(): Network {
   return {
     // `refresh` reads the system's state. `fetch` returns a cached one, which is stale after iOS suspended the app.
     isOnline: async () => isConnected(await NetInfo.refresh()),
-    isCellular: async () => {
-      const { type, details } = await NetInfo.fetch()
-
-      return type === NetInfoStateType.cellular || details?.isConnectionExpensive === true
-    },
+    isCellular: async () => isCellular(await NetInfo.fetch()),
     subscribe: listener => {
-      let wasOnline: boolean | undefined
+      let previous: NetInfoState | undefined
 
       // NetInfo also notifies on every `refresh`, which would loop a listener that calls `isOnline`.
       return NetInfo.addEventListener(state => {
-        const isOnline = isConnected(state)
-        if (isOnline === wasOnline) return
-        wasOnline = isOnline
-        listener(isOnline)
+        if (previous && isConnected(state) === isConnected(previous) && isCellular(state) === isCellular(previous))
+          return
+        previous = state
+        listener(isConnected(state))
       })
     }
   }
+}
+
+function isCellular({ type, details }: NetInfoState): boolean {
+  return type === NetInfoStateType.cellular || details?.isConnectionExpensive === true
 }
 
 /** An unknown state counts as connected, so that a request is attempted. */

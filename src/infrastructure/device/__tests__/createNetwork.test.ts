@@ -41,6 +41,16 @@ describe('createNetwork', () => {
     expect(listener.mock.calls).toEqual([[true], [false], [true]])
   })
 
+  test('notifies a listener when Wi-Fi replaces a cellular connection', () => {
+    const listener = jest.fn()
+    createNetwork().subscribe(listener)
+    const [emitState] = mockNetInfo.addEventListener.mock.lastCall
+
+    for (const type of ['cellular', 'wifi']) emitState({ isConnected: true, type })
+
+    expect(listener).toHaveBeenCalledTimes(2)
+  })
+
   test('turns off the third-party reachability check', () => {
     createNetwork()
 
