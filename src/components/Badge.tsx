@@ -1,6 +1,6 @@
 import { RADII, SPACING } from '@placard/core'
 import type { LucideIcon } from 'lucide-react-native'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { type Tone, TONES } from '@/constants/theme'
@@ -11,7 +11,7 @@ import { Text } from './Text'
 
 export type BadgeProps = { label: string; tone?: Tone; icon?: LucideIcon }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
   const colors = useColors()
   const { color, tint } = TONES[tone]
   return (
@@ -22,7 +22,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
       </Text>
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   badge: {

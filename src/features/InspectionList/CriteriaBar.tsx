@@ -52,7 +52,7 @@ export function CriteriaBar({ sortKey }: { sortKey: SortKey }): ReactElement {
           />
         ))}
       </ChipBar>
-      {openSheet === 'sort' ? <SortSheet onClose={() => setOpenSheet(null)} /> : null}
+      {openSheet === 'sort' ? <SortSheet currentSortKey={sortKey} onClose={() => setOpenSheet(null)} /> : null}
       {openSheet === 'filter' ? <FilterSheet onClose={() => setOpenSheet(null)} /> : null}
     </View>
   )

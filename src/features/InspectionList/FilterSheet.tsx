@@ -12,17 +12,20 @@ import { Row } from '@/components/Row'
 import { SectionLabel } from '@/components/SectionLabel'
 import { Sheet } from '@/components/Sheet'
 import { STATUS_APPEARANCES } from '@/constants/statusAppearance'
+import { useInspectionSummaries } from '@/hooks/useInspectionSummaries'
 import { useSettings } from '@/hooks/useSettings'
+import { useToday } from '@/hooks/useToday'
 
-import { DATE_PRESET_LABELS, DATE_PRESETS, type DateRange, EMPTY_FILTER } from './listCriteria'
+import { countActiveFilters, DATE_PRESET_LABELS, DATE_PRESETS, type DateRange, EMPTY_FILTER } from './listCriteria'
 import { useListCriteria } from './ListCriteriaProvider'
-import { useVisibleInspections } from './useVisibleInspections'
+import { filterInspections } from './selectInspections'
 
 /** Each choice applies at once, to the list and the map. */
 export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement {
   const settings = useSettings()
   const { filter, updateFilter } = useListCriteria()
-  const { inspections = [], allInspections = [], activeFilterCount } = useVisibleInspections()
+  const { data: allInspections = [] } = useInspectionSummaries()
+  const matchCount = filterInspections(allInspections, filter, useToday()).length
 
   // A retired type or a deactivated inspector stays on offer while an inspection still refers to it.
   const referencedIds = new Set(allInspections.flatMap(({ typeId, assignedUserId }) => [typeId, assignedUserId]))
@@ -40,10 +43,10 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
           <Button
             label="Clear"
             variant="secondary"
-            isDisabled={activeFilterCount === 0}
+            isDisabled={countActiveFilters(filter) === 0}
             onPress={() => updateFilter(EMPTY_FILTER)}
           />
-          <Button label={`Show ${formatCount(inspections.length, 'inspection')}`} isExpanded onPress={onClose} />
+          <Button label={`Show ${formatCount(matchCount, 'inspection')}`} isExpanded onPress={onClose} />
         </Row>
       }
     >

@@ -17,7 +17,11 @@ import { formatDistance, formatShortDate, joinParts } from '@/utils/format'
 import { isOverdue } from './getListItems'
 import type { VisibleInspection } from './selectInspections'
 
-export const InspectionCard = memo(function InspectionCard({ inspection }: { inspection: VisibleInspection }) {
+export const InspectionCard = memo(function InspectionCard({
+  inspection
+}: {
+  inspection: VisibleInspection
+}): ReactElement {
   const router = useRouter()
   return (
     <Card testID="inspection-card" onPress={() => router.navigate(`/inspections/${inspection.id}`)}>

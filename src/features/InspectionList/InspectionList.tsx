@@ -20,6 +20,9 @@ import { ListEmptyState } from './ListEmptyState'
 import { MessageList } from './MessageList'
 import type { VisibleInspection } from './selectInspections'
 
+/** About one card. Every card drawn beyond the screen renders again on each sort and keystroke. */
+const DRAW_DISTANCE = 130
+
 type InspectionListProps = { inspections: VisibleInspection[]; sortKey: SortKey; query: string }
 
 export function InspectionList({ inspections, sortKey, query }: InspectionListProps): ReactElement {
@@ -60,6 +63,7 @@ export function InspectionList({ inspections, sortKey, query }: InspectionListPr
       keyExtractor={getItemKey}
       getItemType={getItemType}
       ListHeaderComponent={MessageList}
+      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       // The default follows the first visible card to its new position after a change of sort.

@@ -16,7 +16,6 @@ import { useServices } from '@/services'
 
 import { SORT_KEYS, SORT_LABELS, type SortKey } from './listCriteria'
 import { useListCriteria } from './ListCriteriaProvider'
-import { useVisibleInspections } from './useVisibleInspections'
 
 const SORT_OPTIONS: Record<SortKey, { icon: LucideIcon; description: string }> = {
   date: { icon: Calendar, description: 'Overdue first, then today and upcoming' },
@@ -25,10 +24,9 @@ const SORT_OPTIONS: Record<SortKey, { icon: LucideIcon; description: string }> =
   status: { icon: CircleDot, description: 'Work under way first' }
 }
 
-export function SortSheet({ onClose }: { onClose: () => void }): ReactElement {
+export function SortSheet({ currentSortKey, onClose }: { currentSortKey: SortKey; onClose: () => void }): ReactElement {
   const { externalLinks, haptics } = useServices()
   const { setSortKey } = useListCriteria()
-  const { sortKey: currentSortKey } = useVisibleInspections()
   const { permission, requestPosition } = useUserLocation()
   const hasPermission = permission === 'granted'
 

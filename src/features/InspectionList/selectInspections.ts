@@ -34,7 +34,7 @@ export function selectInspections(
   return sortBy(visibleInspections, [SORT_VALUE_GETTERS[sortKey], 'scheduledDate', 'site.name', 'id'])
 }
 
-function filterInspections(
+export function filterInspections(
   inspections: InspectionSummary[],
   filter: InspectionFilter,
   today: string
