@@ -6,6 +6,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import type { ReactElement } from 'react'
 
 import { countOutboxItems } from '@/database/queries/outbox'
+import { usePhotoRecovery } from '@/features/InspectionDetail/evidence/usePhotoRecovery'
 import { ListCriteriaProvider } from '@/features/InspectionList/ListCriteriaProvider'
 import { useBasemapDownload } from '@/features/Map/useBasemap'
 import { useLocalQuery } from '@/hooks/useLocalQuery'
@@ -18,6 +19,7 @@ export function TabsLayout(): ReactElement {
   const { data: unsyncedCount = 0 } = useLocalQuery(['outboxItemCount'], countOutboxItems)
   // Here, so that the street map is on the phone before the Map tab is first opened without a signal.
   useBasemapDownload()
+  usePhotoRecovery()
 
   return (
     <ListCriteriaProvider>
