@@ -8,6 +8,7 @@ import { createPageSecurityHeaders } from '../assets'
 import type { BackOfficeEnv } from './context'
 import { createExportRoutes } from './export/exportRoutes'
 import { fieldRoutes } from './fields/fieldRoutes'
+import { createImportRoutes } from './import/importRoutes'
 import { createInspectionRoutes } from './inspections/inspectionRoutes'
 import { libraryRoutes } from './library/libraryRoutes'
 import { createMapRoutes } from './map/mapRoutes'
@@ -39,6 +40,7 @@ export function createBackOfficeRoutes(dependencies: Dependencies): Hono<BackOff
     .route('/sites', siteRoutes)
     .route('/notifications', createNotificationRoutes(dependencies))
     .route('/reports', createReportRoutes(dependencies))
+    .route('/import', createImportRoutes(dependencies))
     .route('/export', createExportRoutes(dependencies))
     .route('/map', createMapRoutes(dependencies))
     .route('/schedules', createScheduleRoutes(dependencies))
