@@ -105,7 +105,7 @@ test('owner’s email', async ({ database, inbox, page }) => {
   const { agency, contact, inspection } = await insertSubmittedScenario(database)
   await signInToBackOffice(page, await insertUser(database, agency, { role: 'administrator', password: TEST_PASSWORD }))
   await page.goto(`/admin/inspections/${inspection.id}`)
-  await page.getByRole('button', { name: 'Email the owner' }).click()
+  await page.getByRole('button', { name: 'Email owner' }).click()
   await expect.poll(() => inbox.getMessagesTo(contact.email!)).toHaveLength(1)
 
   await page.goto('about:blank')

@@ -1,3 +1,4 @@
+export * from './formatSiteAddress'
 export * from './inspectionReport'
 export * from './renderReport'
 export * from './sortViolations'

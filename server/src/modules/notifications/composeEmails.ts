@@ -1,4 +1,5 @@
 import {
+  formatSiteAddress,
   INSPECTION_PURPOSE_LABELS,
   isCitedViolation,
   SEVERITY_LABELS,
@@ -10,7 +11,6 @@ import type { Violation } from '../../database/schema'
 import { formatDate } from '../../web/components'
 import type { Proof } from '../proofs/proofs'
 import type { Report } from '../reports/findReport'
-import { formatSiteAddress } from '../reports/formatSiteAddress'
 
 /** One description of an email, from which both its HTML and its text part are rendered. */
 export type EmailContent = {

@@ -13,7 +13,8 @@ const STYLES = {
   masthead: `padding:16px 24px;border-bottom:4px solid ${colors.brand};background:${colors.header};color:${colors.onHeader};font-weight:700`,
   content: 'padding:24px',
   heading: 'margin:0 0 16px;font-size:24px;line-height:30px',
-  label: `padding:4px 16px 4px 0;color:${colors.textSecondary};font-weight:400;text-align:left;vertical-align:top`,
+  label: `padding:4px 16px 4px 0;color:${colors.textSecondary};font-weight:400;text-align:left;vertical-align:baseline`,
+  value: 'vertical-align:baseline',
   button: `display:inline-block;margin:8px 0;padding:13px 20px;border-radius:6px;background:${colors.accent};color:${colors.onAccent};font-weight:700;text-decoration:none`,
   violation: `padding:12px 0;border-top:1px solid ${colors.border}`,
   secondary: `color:${colors.textSecondary};font-size:14px;line-height:20px`
@@ -43,7 +44,7 @@ function EmailDocument({ content, envelope }: { content: EmailContent; envelope:
                   <th scope="row" style={STYLES.label}>
                     {label}
                   </th>
-                  <td>{text}</td>
+                  <td style={STYLES.value}>{text}</td>
                 </tr>
               ))}
             </table>

@@ -1,8 +1,13 @@
-import { getCalendarDate, type InspectionReport, type ReportDetail, type ReportSignature } from '@placard/core'
+import {
+  formatSiteAddress,
+  getCalendarDate,
+  type InspectionReport,
+  type ReportDetail,
+  type ReportSignature
+} from '@placard/core'
 import type { Signature } from '../../database/schema'
 import { formatDate, formatDateTime, formatTime } from '../../web/components'
 import type { Report } from './findReport'
-import { formatSiteAddress } from './formatSiteAddress'
 
 function formatSignature(signature: Signature, timeZone: string): ReportSignature {
   const signer = {

@@ -1,7 +1,7 @@
+import { formatSiteAddress } from '@placard/core'
 import type { JSX } from 'hono/jsx/jsx-runtime'
 import { ChevronRight, ClipboardList, Search, SearchX } from 'lucide-static'
 import type { Agency } from '../../database/schema'
-import { formatSiteAddress } from '../../modules/reports/formatSiteAddress'
 import { Button, EmptyState, Form, formatDate, Icon, LinkButton, Pagination, TextField, type Page } from '../components'
 import { getPortalPath, getPortalSitePath } from './portalPaths'
 import { PublicPage } from './PublicPage'

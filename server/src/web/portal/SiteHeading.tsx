@@ -1,6 +1,6 @@
+import { formatSiteAddress } from '@placard/core'
 import type { JSX } from 'hono/jsx/jsx-runtime'
 import type { Site } from '../../database/schema'
-import { formatSiteAddress } from '../../modules/reports/formatSiteAddress'
 
 export function SiteHeading({ site }: { site: Pick<Site, 'name' | 'businessName' | 'address' | 'city'> }): JSX.Element {
   return (

@@ -8,8 +8,8 @@ body { display: flex; flex-direction: column; min-height: 100dvh; overflow-wrap:
 main.public-width { flex: 1; }
 
 .masthead { background: var(--color-header); color: var(--color-on-header); }
-.masthead > .public-width { display: flex; align-items: center; justify-content: space-between; gap: var(--space-sm); padding-block: var(--space-sm); }
-.masthead a { display: flex; align-items: center; gap: 10px; min-height: var(--touch-target); color: inherit; font: var(--font-card-title); text-decoration: none; }
+.masthead > .public-width { display: flex; align-items: center; justify-content: space-between; padding-block: var(--space-sm); }
+.masthead a { display: flex; align-items: center; gap: 10px; min-height: var(--touch-target); color: inherit; font-weight: 600; text-decoration: none; }
 .masthead a:focus-visible { outline-color: var(--color-brand); }
 .masthead .search-link { flex: none; justify-content: center; width: var(--touch-target); margin-right: calc(-1 * var(--space-md)); border-radius: var(--radius-control); font-size: 1.25rem; }
 .masthead .search-link:hover { background: var(--color-header-control); }

@@ -3,7 +3,8 @@ import type { JSX } from 'hono/jsx/jsx-runtime'
 import { Scissors, X } from 'lucide-static'
 import type { CersCheck } from '../../../modules/exports/checkCersExport'
 import { CERS_PROBLEM_MESSAGES, type CersProblem } from '../../../modules/exports/convertToCers'
-import { Badge, formatDate, formatNumber, Notice, Pagination, RecordLink, Table, type Page } from '../../components'
+import { Badge, formatDate, Notice, Pagination, RecordLink, Table, type Page } from '../../components'
+import { Statistic } from '../Statistic'
 
 function Remedy({ code, inspection, violation }: CersProblem) {
   switch (code) {
@@ -34,15 +35,6 @@ function Effect({ effect }: CersProblem) {
   )
 }
 
-function Statistic({ label, count, isDanger }: { label: string; count: number; isDanger?: boolean }) {
-  return (
-    <div class="card statistic stack-tight">
-      <span class="secondary">{label}</span>
-      <strong class={isDanger ? 'numeric text-danger' : 'numeric'}>{formatNumber(count)}</strong>
-    </div>
-  )
-}
-
 /** `page` is one page of `check.problems`. */
 export function CersReview({
   check,
@@ -59,7 +51,7 @@ export function CersReview({
       <div class="statistics">
         <Statistic label="Inspections in the file" count={inspectionCount} />
         <Statistic label="Violations in the file" count={violationCount} />
-        <Statistic label="Problems" count={problems.length} isDanger={problems.length > 0} />
+        <Statistic label="Problems" count={problems.length} isUrgent />
       </div>
       {excludedTypeNames.length > 0 && (
         <Notice>

@@ -46,7 +46,7 @@ export function DeliveryStatus({ notification, timeZone }: NotificationProps & {
             Shared by link
           </Badge>
         )}
-        <div class="secondary">{formatDateTime(sentAt, timeZone)}</div>
+        <div class="secondary nowrap">{formatDateTime(sentAt, timeZone)}</div>
       </div>
     )
   }
@@ -62,7 +62,7 @@ export function DeliveryStatus({ notification, timeZone }: NotificationProps & {
         Not delivered
       </Badge>
       <div class="secondary">
-        {lastError} · {formatCount(attemptCount, 'attempt')}
+        {lastError} · <span class="nowrap">{formatCount(attemptCount, 'attempt')}</span>
       </div>
     </div>
   )

@@ -18,29 +18,29 @@ export function getOwnerLinkPanelPath(inspectionId: string): string {
 function ActiveLink({ url, path, actionPath }: { url: string; path: string; actionPath: string }) {
   return (
     <>
-      <Form state={{ values: { ownerLink: url } }} action={`${actionPath}/email`}>
-        <TextField
-          name="ownerLink"
-          label="Private link"
-          hint="Anyone who has it can read the report and send proof."
-          readonly
-        />
-        <div class="row">
-          <LinkButton href={path} icon={ExternalLink}>
-            Open
-          </LinkButton>
-          <LinkButton href={`${path}/print`} icon={Printer}>
-            Print
-          </LinkButton>
-          <Button icon={Mail}>Email the owner</Button>
-        </div>
-      </Form>
+      <TextField
+        name="ownerLink"
+        label="Private link"
+        value={url}
+        hint="Anyone who has it can read the report and send proof."
+        readonly
+      />
       <div class="row">
+        <LinkButton href={path} icon={ExternalLink}>
+          Open
+        </LinkButton>
+        <LinkButton href={`${path}/print`} icon={Printer}>
+          Printable report
+        </LinkButton>
+        <Form action={`${actionPath}/email`}>
+          <Button icon={Mail}>Email owner</Button>
+        </Form>
         <ConfirmButton
           id="revoke-link"
           action={`${actionPath}/revoke`}
           icon={Unlink}
-          label="Revoke link"
+          label="Revoke"
+          confirmLabel="Revoke link"
           title="Revoke this link?"
         >
           <p>It stops working at once, in emails already sent too. You can then create a new link for the owner.</p>

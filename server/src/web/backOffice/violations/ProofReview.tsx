@@ -111,12 +111,11 @@ export function ProofReview({
               ['Code', violation.code]
             ]}
           />
-          <DescriptionList
-            entries={[
-              ['Observation', violation.comment],
-              ['Corrective action', violation.correctiveAction]
-            ]}
-          />
+          {violation.comment && <p class="multiline">{violation.comment}</p>}
+          <div>
+            <p class="secondary">Corrective action</p>
+            <p class="multiline">{violation.correctiveAction}</p>
+          </div>
         </Card>
       </div>
       {proof.reviewedAt ? (
