@@ -129,7 +129,8 @@ async function importInspections(context: ImportContext): Promise<RecordCounts> 
       continue
     }
     if (changes) await saveChanges(context, stored.inspection, changes)
-    if (inspectionId && stored.inspection.importKey !== importKey) {
+    // The key finds the inspection again after its date has changed.
+    if (!stored.inspection.importKey || (inspectionId && stored.inspection.importKey !== importKey)) {
       await transaction.update(inspections).set({ importKey }).where(eq(inspections.id, stored.inspection.id))
     }
     counts[changes ? 'updatedCount' : 'unchangedCount'] += 1
