@@ -29,7 +29,7 @@ import { SearchResults } from './SearchResults'
 import { SelectionCard } from './SelectionCard'
 import { useAndroidBack } from './useAndroidBack'
 import { type LayerSwitches, useAreaLayers } from './useAreaLayers'
-import { findSitePin, useMapSelection } from './useMapSelection'
+import { findPressedParcel, findSitePin, useMapSelection } from './useMapSelection'
 
 /** On a tablet the search bar and the card keep a phone's width. */
 const MAX_PANEL_WIDTH = 480
@@ -88,8 +88,7 @@ export function InspectionMap({
       if (center && viewport && isBehindCard(center, viewport)) setCamera(centerAboveCard(center, viewport.zoom))
       return
     }
-    const parcel =
-      target.kind === 'parcel' && parcels.data?.features.find(({ properties }) => properties.id === target.id)
+    const parcel = target.kind === 'parcel' && findPressedParcel(parcels.data?.features ?? [], target.id)
     select(parcel ? { kind: 'parcel', parcel } : undefined)
   }
 

@@ -72,7 +72,7 @@ function useAreaLayer<Collection extends object>(options: AreaLayerOptions<Colle
 }
 
 /** The parcels of the sites on the phone, in the form that the API sends. */
-export function createSiteParcels(sites: MapSite[]): ParcelFeature[] {
+function createSiteParcels(sites: MapSite[]): ParcelFeature[] {
   const featuresById = new Map<string, ParcelFeature>()
   for (const { id, name, parcel } of sites) {
     if (!parcel) continue

@@ -1,6 +1,5 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query'
 import round from 'lodash/round'
-import { useEffect } from 'react'
 import { create } from 'zustand'
 
 import { getBasemapUri } from '@/domain/useCases/basemap/getBasemapUri'
@@ -10,6 +9,8 @@ import { useSyncStatus } from '@/hooks/useSyncStatus'
 import { useUserDependencies } from '@/hooks/useUserDependencies'
 
 const RETRY_INTERVAL_MS = 15 * 60_000
+/** How often a waiting download checks again for Wi-Fi or free space, which takes no request. */
+const RECHECK_INTERVAL_MS = 30_000
 
 /** `progress` is null while nothing is downloading. `cellularKey` is the basemap that may use cellular data. */
 const useDownloadStore = create<{ progress: number | null; cellularKey: string | null }>(() => ({
@@ -65,15 +66,8 @@ export function useBasemapDownload(): BasemapDownload {
       : skipToken,
     enabled: isOnline,
     staleTime: ({ state }) => (state.data === 'current' ? Infinity : 0),
-    refetchInterval: ({ state }) => state.data !== 'current' && RETRY_INTERVAL_MS
+    refetchInterval: ({ state }) => state.data !== 'current' && (state.error ? RETRY_INTERVAL_MS : RECHECK_INTERVAL_MS)
   })
-
-  // Moving from cellular to Wi-Fi does not change `isOnline`.
-  useEffect(() => {
-    if (data !== 'needs_cellular_consent') return undefined
-
-    return dependencies.network.subscribe(isConnected => isConnected && void refetch({ cancelRefetch: false }))
-  }, [data, dependencies.network, refetch])
 
   function retry() {
     void refetch({ cancelRefetch: false })

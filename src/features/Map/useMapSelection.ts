@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual'
 import { useMemo, useState } from 'react'
 
 import type { MapSite } from '@/database/queries/mapSites'
@@ -15,6 +16,16 @@ export type Selection = ({ kind: 'pin' } & InspectionPin) | DetachedSelection
 
 export function findSitePin(pins: InspectionPin[], siteId: string): InspectionPin | undefined {
   return pins.find(({ inspections }) => inspections.some(({ site }) => site.id === siteId))
+}
+
+/** Condominium lots share one outline, and a press hits only the top one. The lot that has a site is preferred. */
+export function findPressedParcel(parcels: ParcelFeature[], id: string): ParcelFeature | undefined {
+  const pressed = parcels.find(({ properties }) => properties.id === id)
+  if (!pressed || pressed.properties.sites.length > 0) return pressed
+
+  return (
+    parcels.find(other => other.properties.sites.length > 0 && isEqual(other.geometry, pressed.geometry)) ?? pressed
+  )
 }
 
 function resolveTarget(target: SelectionTarget | undefined, pins: InspectionPin[]): Selection | undefined {

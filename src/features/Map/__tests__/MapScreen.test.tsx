@@ -4,7 +4,7 @@ import type { FakeDeviceState } from '@dev/fakes/fakeDevice'
 import { buildInspection, buildSettings, buildSite, SITE_ID } from '@dev/fakes/recordFactories'
 import { buildErrorResponse, createMockApi } from '@dev/jest/createMockApi'
 import { renderApp } from '@dev/jest/render'
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { View } from 'react-native'
 
 import type { Agency, SyncPage } from '@/domain/entities/records'
@@ -168,6 +168,23 @@ describe('MapScreen parcels', () => {
     expect(getMapProps().parcels?.features).toHaveLength(1)
   })
 
+  test('shows, of two condominium lots with one outline, the one that has a site', async () => {
+    const { api } = await openMap({ sites }, { isOnline: true })
+    const { geometry } = PARCEL
+    const emptyLot = {
+      type: 'Feature',
+      geometry,
+      properties: { id: 'lot-2', apn: '012-340-08', address: '', sites: [] }
+    }
+    api.enqueueResponses('GET /parcels', { status: 200, body: { type: 'FeatureCollection', features: [emptyLot] } })
+    emitMapEvent('viewportChange', STREET_VIEWPORT)
+    await waitFor(() => expect(getMapProps().parcels?.features).toHaveLength(2))
+
+    emitMapEvent('press', { kind: 'parcel', id: 'lot-2' })
+
+    expect(screen.getByText('Parcel 012-340-07')).toBeOnTheScreen()
+  })
+
   test('removes the parcels when their switch is turned off', async () => {
     await openMap({ sites })
     emitMapEvent('viewportChange', STREET_VIEWPORT)
@@ -219,7 +236,8 @@ describe('MapScreen basemap', () => {
       )
     await screen.findByText(/Street map, 62 MB/)
 
-    act(() => device.setState({ isCellular: false }))
+    device.setState({ isCellular: false })
+    await act(() => jest.advanceTimersByTimeAsync(30_000))
 
     expect(await screen.findByText('Downloading the street map · 50% of 62 MB')).toBeOnTheScreen()
   })

@@ -102,6 +102,8 @@ function createExtraLabelLayers(colorScheme: ColorScheme): SymbolLayerSpecificat
         'symbol-placement': 'line',
         'symbol-spacing': 500,
         'icon-image': `shield-${colorScheme}`,
+        'icon-text-fit': 'width',
+        'icon-text-fit-padding': [0, 4, 0, 4],
         'icon-rotation-alignment': 'viewport',
         'text-field': ['get', 'shield_text'],
         'text-font': [FONTS.bold],

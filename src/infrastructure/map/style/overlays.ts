@@ -205,7 +205,8 @@ export function createOverlays(colorScheme: ColorScheme): Overlay[] {
     {
       id: 'parcels',
       pressRadius: 1,
-      layers: createParcelLayers('parcels', { color: palette.parcelOutline, fillOpacity: 0.04, lineWidth: 1.2 })
+      // The fill only makes a parcel's inside pressable. It is faint, because condominium lots overlap by the dozen.
+      layers: createParcelLayers('parcels', { color: palette.parcelOutline, fillOpacity: 0.005, lineWidth: 1.2 })
     },
     {
       id: 'selectedParcel',
