@@ -1,0 +1,1 @@
+export { PastInspectionScreen as default } from '@/features/SiteDetail/PastInspectionScreen'
