@@ -24,7 +24,7 @@ export type SyncTest = SignedInPhone & {
   runCycle: (trigger?: Exclude<keyof SyncActions, 'retryItem'>) => Promise<void>
 }
 
-export const START_TIME = '2027-01-11T17:00:00.000Z'
+const START_TIME = '2027-01-11T17:00:00.000Z'
 
 /** An online phone that holds `records`, with real SQLite and the real API client on a mock transport. */
 export async function setUpSyncTest(records: Partial<SyncPage> = {}): Promise<SyncTest> {

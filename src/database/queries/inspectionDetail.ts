@@ -10,7 +10,7 @@ import { listInspectionItems } from './outbox'
 import { getLocalUrisByPhotoId } from './photoFiles'
 
 export type LocalNote = Note & { syncState: SyncState }
-export type LocalViolation = Violation & { syncState: SyncState }
+type LocalViolation = Violation & { syncState: SyncState }
 /** `localUri` is a `FileStore` path. It is null while the file is only on the server. */
 export type LocalPhoto = Photo & { syncState: SyncState; localUri: string | null }
 

@@ -5,9 +5,7 @@ import type { components } from '@/types/api'
 type Schemas = components['schemas']
 
 export type Agency = Schemas['Agency']
-export type Assignment = Schemas['Assignment']
 export type Contact = Schemas['Contact']
-export type Correction = Schemas['Correction']
 export type InspectionState = Schemas['InspectionState']
 export type InspectionType = Schemas['InspectionType']
 export type Inspector = Schemas['Inspector']

@@ -6,7 +6,7 @@ import type { DownloadRequest } from './FileStore'
 
 export type OutboxBatchEntry = components['schemas']['OutboxBatchEntry']
 
-export type JsonRequest = {
+type JsonRequest = {
   /** Starts with a slash. */
   urlPath: string
   params?: Record<string, string | number | boolean | undefined>
