@@ -1,3 +1,4 @@
+export * from './formatScore'
 export * from './formatSiteAddress'
 export * from './inspectionReport'
 export * from './renderReport'

@@ -59,6 +59,10 @@ describe('renderReport', () => {
     expect(renderReport(buildReport({ score: 0 }))).toContain('<strong>0</strong>')
   })
 
+  it('rounds a fractional score to two decimals', () => {
+    expect(renderReport(buildReport({ score: 200 / 3 }))).toContain('<strong>66.67</strong>')
+  })
+
   it('omits the score when there is none', () => {
     expect(renderReport(buildReport({ score: null }))).not.toContain('Score')
   })

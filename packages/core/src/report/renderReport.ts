@@ -1,5 +1,6 @@
 import { INSPECTION_PURPOSE_LABELS } from '../labels'
 import { COLORS, MARK } from '../tokens'
+import { formatScore } from './formatScore'
 import type { InspectionReport, ReportCorrection, ReportDetail } from './inspectionReport'
 import { html, quoteCssString, type Markup } from './markup'
 import { renderAcknowledgment } from './renderAcknowledgment'
@@ -44,7 +45,7 @@ function renderSubject({ site, score }: InspectionReport): Markup {
       score !== null &&
       html`<div class="score">
         <p class="label">Score</p>
-        <strong>${score}</strong>
+        <strong>${formatScore(score)}</strong>
       </div>`
     }
   </div>`

@@ -1,4 +1,5 @@
 import {
+  formatScore,
   formatSiteAddress,
   INSPECTION_PURPOSE_LABELS,
   isCitedViolation,
@@ -44,7 +45,7 @@ export function composeReportEmail(report: Report): EmailContent {
     paragraphs.push('When you have corrected a violation, you can send proof from the report.')
   }
   const details = [...describeInspection(report), { label: 'Inspector', text: inspectorName }]
-  if (inspection.score !== null) details.push({ label: 'Score', text: String(inspection.score) })
+  if (inspection.score !== null) details.push({ label: 'Score', text: formatScore(inspection.score) })
 
   return {
     subject: `Inspection report for ${site.name}, ${formatDate(inspectedOn)}`,

@@ -1,3 +1,4 @@
+import { formatScore } from '@placard/core'
 import dayjs from 'dayjs'
 import type { JSX } from 'hono/jsx/jsx-runtime'
 import { formatDate } from '../components'
@@ -23,7 +24,7 @@ export function ScoreChart({ title, points }: { title: string; points: ScorePoin
     x: `${((index + 0.5) / visiblePoints.length) * 100}%`,
     y: PLOT_TOP + PLOT_HEIGHT * (scoreRange === 0 ? 0.5 : (maxScore - point.score) / scoreRange)
   }))
-  const description = marks.map(mark => `${mark.score} on ${formatDate(mark.date)}`).join('; ')
+  const description = marks.map(mark => `${formatScore(mark.score)} on ${formatDate(mark.date)}`).join('; ')
 
   return (
     <section class="card stack-tight">
@@ -36,7 +37,7 @@ export function ScoreChart({ title, points }: { title: string; points: ScorePoin
               {previous && <line x1={previous.x} y1={previous.y} x2={mark.x} y2={mark.y} />}
               <circle cx={mark.x} cy={mark.y} r={5} />
               <text x={mark.x} y={mark.y - 12}>
-                {mark.score}
+                {formatScore(mark.score)}
               </text>
               <text class="axis-label" x={mark.x} y={MONTH_LABEL_Y}>
                 {dayjs(mark.date).format('MMM')}

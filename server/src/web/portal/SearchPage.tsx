@@ -1,4 +1,4 @@
-import { formatSiteAddress } from '@placard/core'
+import { formatScore, formatSiteAddress } from '@placard/core'
 import type { JSX } from 'hono/jsx/jsx-runtime'
 import { ChevronRight, ClipboardList, Search, SearchX } from 'lucide-static'
 import type { Agency } from '../../database/schema'
@@ -23,7 +23,7 @@ function SiteEntry({ agency, site }: { agency: Agency; site: SiteResult }) {
         {site.score !== null && (
           <span class="entry-score">
             <span class="visually-hidden">Score </span>
-            {site.score}
+            {formatScore(site.score)}
           </span>
         )}
         <Icon svg={ChevronRight} />
@@ -64,9 +64,8 @@ export function SearchPage({ agency, url, query, page }: SearchPageProps): JSX.E
           Search
         </Button>
       </Form>
-      {page.rows.length === 0 ? (
-        <NoResults agency={agency} query={query} />
-      ) : (
+      {page.rows.length === 0 && page.pageNumber === 1 && <NoResults agency={agency} query={query} />}
+      {page.rows.length > 0 && (
         <>
           <h2 class="section-label">{query === '' ? 'Recently inspected' : 'Matches'}</h2>
           <ul class="card entry-list">

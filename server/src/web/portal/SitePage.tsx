@@ -1,4 +1,4 @@
-import { INSPECTION_PURPOSE_LABELS } from '@placard/core'
+import { formatScore, INSPECTION_PURPOSE_LABELS } from '@placard/core'
 import type { JSX } from 'hono/jsx/jsx-runtime'
 import { ChevronRight } from 'lucide-static'
 import type { Agency } from '../../database/schema'
@@ -37,7 +37,7 @@ function InspectionEntry({ inspection, isOpen }: { inspection: PublicInspection;
         {score !== null && (
           <span class="entry-score">
             <span class="visually-hidden">Score </span>
-            {score}
+            {formatScore(score)}
           </span>
         )}
         <Icon svg={ChevronRight} />
