@@ -1,17 +1,17 @@
 import { TEST_LOGINS } from '../../dev/seed/testLogins'
-import { sites } from '../../server/src/database/schema'
-import { eq } from '../../server/test/operators'
 import { captureAppScreen } from '../support/captureScreen'
 import { demoTest } from '../support/demoTest'
+import { openInspection } from '../support/inspectionDetail'
 import { waitForMapIdle } from '../support/map'
 import { expect } from '../support/test'
 
-demoTest('site detail', async ({ database, phone }) => {
+demoTest('site detail', async ({ phone }) => {
   const { page } = phone
-  const [site] = await database.select().from(sites).where(eq(sites.name, 'Alder Plating Works'))
   await phone.signIn(TEST_LOGINS.dana)
-  await phone.launch(`/sites/${site?.id}`)
+  await openInspection(page, 'Alder Plating Works')
   await expect(page.getByText('Alder County GIS')).toBeVisible()
+  await page.getByTestId('site-link').click()
+  await expect(page.getByText('Site details')).toBeVisible()
   await captureAppScreen(page, 'site', () => waitForMapIdle(page, 'static-map'))
 
   const pastInspection = page.getByRole('button', { name: /violation.*Score/s })

@@ -22,7 +22,11 @@ function getMap(page: Page): Locator {
 export async function waitForMapIdle(page: Page, testId: 'map' | 'static-map' = 'map'): Promise<void> {
   await expect
     .poll(
-      () => page.getByTestId(testId).evaluate(({ maplibreMap: map }: MapContainer) => map?.loaded() && !map.isMoving()),
+      () =>
+        page
+          .getByTestId(testId)
+          .last()
+          .evaluate(({ maplibreMap: map }: MapContainer) => map?.loaded() && !map.isMoving()),
       {
         timeout: 20_000
       }

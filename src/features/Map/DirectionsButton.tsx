@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { Button } from '@/components/Button'
 import { IconButton } from '@/components/IconButton'
 import { showToast } from '@/components/Toast'
+import { formatSiteAddress } from '@/domain/entities/describeInspection'
 import { useServices } from '@/services'
 
 type Props = {
@@ -17,7 +18,7 @@ export function DirectionsButton({ destination: { address, city, lat, lon }, isI
   function openDirections() {
     externalLinks
       .openDirections({
-        address: city ? `${address}, ${city}` : address,
+        address: formatSiteAddress({ address, city }),
         coordinates: lat === null || lon === null ? null : { lat, lon }
       })
       .catch(() => showToast('This phone has no maps app.', 'error'))

@@ -10,10 +10,9 @@ import { ValueRow } from '@/components/ListRow'
 import { Screen, ScreenScrollView } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { SectionLabel } from '@/components/SectionLabel'
-import type { PastInspection } from '@/domain/entities/records'
+import type { PastInspection, Settings } from '@/domain/entities/records'
 import { ViolationCard } from '@/features/InspectionDetail/violations/ViolationCard'
 import { useGoBack } from '@/hooks/useGoBack'
-import { useSettings } from '@/hooks/useSettings'
 import { formatDateWithWeekday } from '@/utils/format'
 
 import { formatInspectionKind, formatViolationCount } from './describePastInspection'
@@ -22,15 +21,14 @@ import { useSite } from './useSite'
 
 const TITLE = 'Past inspection'
 
-function Findings({ inspection }: { inspection: PastInspection }): ReactElement {
-  const types = useSettings()?.inspectionTypes ?? []
+function Findings({ inspection, settings }: { inspection: PastInspection; settings: Settings }): ReactElement {
   const { inspectedOn, inspectorName, score, violations } = inspection
 
   return (
     <ScreenScrollView>
       <RowGroup>
         <ValueRow label="Date" value={formatDateWithWeekday(inspectedOn)} />
-        <ValueRow label="Type" value={formatInspectionKind(inspection, types)} />
+        <ValueRow label="Type" value={formatInspectionKind(inspection, settings)} />
         <ValueRow label="Inspector" value={inspectorName} />
         {score === null ? null : (
           <ValueRow label="Score" value={formatFormulaResult({ kind: 'value', value: score })} />
@@ -65,7 +63,7 @@ export function PastInspectionScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={TITLE} subtitle={state.site.name} onBack={goBack} />
       {inspection ? (
-        <Findings inspection={inspection} />
+        <Findings inspection={inspection} settings={state.settings} />
       ) : (
         <EmptyState
           icon={SearchX}

@@ -17,7 +17,6 @@ import { SiteMap } from '@/features/Map/SiteMap'
 import { OpenViolationList } from '@/features/OpenViolations/OpenViolationList'
 import { UnscheduledVisitSheet } from '@/features/UnscheduledVisit/UnscheduledVisitSheet'
 import { useGoBack } from '@/hooks/useGoBack'
-import { useSettings } from '@/hooks/useSettings'
 
 import { formatFullAddress, getSiteSections } from './getSiteSections'
 import { OwnerContact } from './OwnerContact'
@@ -28,12 +27,11 @@ import { useSite } from './useSite'
 export function SiteDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>()
   const state = useSite(id)
-  const settings = useSettings()
   const goBack = useGoBack()
   const [isVisitSheetOpen, setIsVisitSheetOpen] = useState(false)
 
   if (state.kind !== 'loaded') return <SiteFallback title="Site" state={state} />
-  const { site } = state
+  const { site, settings } = state
 
   return (
     <Screen>
@@ -59,7 +57,7 @@ export function SiteDetailScreen(): ReactElement {
         <CurrentInspections site={site} />
         <SectionLabel label="Owner" />
         <OwnerContact contact={site.ownerContact} />
-        {getSiteSections(site, settings?.fieldDefinitions ?? []).map(({ title, rows }) => (
+        {getSiteSections(site, settings.fieldDefinitions).map(({ title, rows }) => (
           <Fragment key={title}>
             <SectionLabel label={title} />
             <RowGroup>
@@ -79,7 +77,7 @@ export function SiteDetailScreen(): ReactElement {
             </RowGroup>
           </Fragment>
         ))}
-        <InspectionHistory site={site} types={settings?.inspectionTypes ?? []} />
+        <InspectionHistory site={site} settings={settings} />
       </ScreenScrollView>
       <ActionBar>
         <Button label="Unscheduled visit" icon={Plus} isExpanded onPress={() => setIsVisitSheetOpen(true)} />

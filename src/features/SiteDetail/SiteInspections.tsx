@@ -12,7 +12,7 @@ import { SectionLabel } from '@/components/SectionLabel'
 import { StatusBadge } from '@/components/StatusBadges'
 import { Text } from '@/components/Text'
 import { listInspectionSummaries } from '@/database/queries/inspectionSummaries'
-import type { InspectionType, Site } from '@/domain/entities/records'
+import type { Settings, Site } from '@/domain/entities/records'
 import { useLocalQuery } from '@/hooks/useLocalQuery'
 import { formatDate, joinParts } from '@/utils/format'
 
@@ -45,7 +45,7 @@ export function CurrentInspections({ site }: { site: Site }): ReactElement | nul
   )
 }
 
-export function InspectionHistory({ site, types }: { site: Site; types: InspectionType[] }): ReactElement {
+export function InspectionHistory({ site, settings }: { site: Site; settings: Settings }): ReactElement {
   const router = useRouter()
 
   return (
@@ -61,7 +61,7 @@ export function InspectionHistory({ site, types }: { site: Site; types: Inspecti
             <ListRow
               key={inspection.id}
               title={formatDate(inspection.inspectedOn)}
-              subtitle={`${formatInspectionKind(inspection, types)}\n${formatViolationCount(inspection)}`}
+              subtitle={`${formatInspectionKind(inspection, settings)}\n${formatViolationCount(inspection)}`}
               trailing={
                 <Row>
                   {inspection.score === null ? null : (

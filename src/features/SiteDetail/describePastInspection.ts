@@ -1,11 +1,12 @@
 import { formatCount, INSPECTION_PURPOSE_LABELS, isCitedViolation } from '@placard/core'
 
-import type { InspectionType, PastInspection } from '@/domain/entities/records'
+import { getTypeName } from '@/domain/entities/describeInspection'
+import type { PastInspection, Settings } from '@/domain/entities/records'
 import { joinParts } from '@/utils/format'
 
 /** "Hazardous waste · Routine" */
-export function formatInspectionKind({ typeId, purpose }: PastInspection, types: InspectionType[]): string {
-  return joinParts(types.find(({ id }) => id === typeId)?.name, INSPECTION_PURPOSE_LABELS[purpose])
+export function formatInspectionKind({ typeId, purpose }: PastInspection, settings: Settings): string {
+  return joinParts(getTypeName(settings, typeId), INSPECTION_PURPOSE_LABELS[purpose])
 }
 
 /** "2 violations". An item recorded as Not observed is not one. */

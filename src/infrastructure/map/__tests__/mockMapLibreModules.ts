@@ -4,9 +4,9 @@ import { TurboModuleRegistry } from 'react-native'
 export const mockMapLibre = {
   getClusterExpansionZoom: jest.fn(async () => 14),
   getViewState: jest.fn(async () => ({ bounds: [-122, 38, -121, 39], zoom: 9 })),
-  getConstants: () => ({}),
+  getConstants: jest.fn(),
   setStop: jest.fn(),
-  onLog: () => ({ remove: () => undefined })
+  onLog: jest.fn(() => ({ remove: jest.fn() }))
 }
 
 const getModule = TurboModuleRegistry.getEnforcing
