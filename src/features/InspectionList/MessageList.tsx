@@ -7,13 +7,13 @@ import { Banner } from '@/components/Banner'
 import { CONTENT_COLUMN } from '@/constants/theme'
 import { listMessages } from '@/database/queries/messages'
 import { dismissMessage } from '@/domain/useCases/outbox/dismissMessage'
-import { useLocalMutation } from '@/hooks/useLocalMutation'
+import { useAction } from '@/hooks/useAction'
 import { useLocalQuery } from '@/hooks/useLocalQuery'
 
 /** The changes that the server undid, on one inspection or on all. Each stays until the user dismisses it. */
 export function MessageList({ inspectionId }: { inspectionId?: string }): ReactElement {
   const { data: messages = [] } = useLocalQuery(['messages'], listMessages)
-  const dismissal = useLocalMutation(dismissMessage, { isEdit: false })
+  const dismissal = useAction(dismissMessage, { isEdit: false })
   const visibleMessages = messages.filter(message => !inspectionId || message.inspectionId === inspectionId)
 
   return (
@@ -26,7 +26,7 @@ export function MessageList({ inspectionId }: { inspectionId?: string }): ReactE
             icon={CircleAlert}
             title={title}
             message={text}
-            onDismiss={() => dismissal.mutate({ messageId: id })}
+            onDismiss={() => dismissal.run({ messageId: id })}
           />
         </View>
       ))}

@@ -48,7 +48,8 @@ function RootStack(): ReactElement | null {
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
       <Stack
-        screenOptions={{ headerShown: false }}
+        // From iOS 26 a swipe anywhere goes back by default, which would interrupt a signature or a photo's pan.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenLayout={({ route, children }) =>
           route.name === 'sign-in' ? children : <SessionGuard>{children}</SessionGuard>
         }

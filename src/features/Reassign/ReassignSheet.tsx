@@ -11,10 +11,10 @@ import { Sheet } from '@/components/Sheet'
 import { TextField } from '@/components/TextField'
 import { showToast } from '@/components/Toast'
 import { getInspectionDetail, type InspectionDetail } from '@/database/queries/inspectionDetail'
-import { getErrorMessage } from '@/domain/entities/errorMessages'
 import type { Inspector } from '@/domain/entities/records'
 import { reassignInspection } from '@/domain/useCases/inspections/reassignInspection'
 import { refreshInspectors } from '@/domain/useCases/sync/refreshInspectors'
+import { useAction } from '@/hooks/useAction'
 import { useLocalMutation } from '@/hooks/useLocalMutation'
 import { useLocalQuery } from '@/hooks/useLocalQuery'
 import { useSyncStatus } from '@/hooks/useSyncStatus'
@@ -41,7 +41,7 @@ export function ReassignSheet({ inspectionId, onClose }: ReassignSheetProps): Re
 
 function ReassignForm({ detail, onClose }: { detail: InspectionDetail; onClose: () => void }): ReactElement {
   const { haptics } = useServices()
-  const reassignment = useLocalMutation(reassignInspection)
+  const reassignment = useAction(reassignInspection)
   const [targetId, setTargetId] = useState<string | null>(null)
   const [reason, setReason] = useState('')
   const [lastFocusedInput, setLastFocusedInput] = useState<'search' | 'reason' | null>(null)
@@ -62,17 +62,11 @@ function ReassignForm({ detail, onClose }: { detail: InspectionDetail; onClose: 
   }
 
   function reassignTo({ id, displayName }: Inspector) {
-    reassignment.mutate(
-      { inspectionId: inspection.id, toUserId: id, reason },
-      {
-        onSuccess: () => {
-          haptics.play('success')
-          showToast(`Reassigning to ${displayName}`)
-          onClose()
-        },
-        onError: () => haptics.play('error')
-      }
-    )
+    reassignment.run({ inspectionId: inspection.id, toUserId: id, reason }, () => {
+      haptics.play('success')
+      showToast(`Reassigning to ${displayName}`)
+      onClose()
+    })
   }
 
   return (
@@ -84,8 +78,8 @@ function ReassignForm({ detail, onClose }: { detail: InspectionDetail; onClose: 
       footer={
         isSearching ? null : (
           <>
-            {reassignment.error ? (
-              <Banner variant="card" tone="danger" icon={CircleAlert} title={getErrorMessage(reassignment.error)} />
+            {reassignment.errorMessage ? (
+              <Banner variant="card" tone="danger" icon={CircleAlert} title={reassignment.errorMessage} />
             ) : null}
             <TextField
               label="Reason"

@@ -14,9 +14,8 @@ import { SegmentedControl } from '@/components/SegmentedControl'
 import { Sheet } from '@/components/Sheet'
 import { Text } from '@/components/Text'
 import { getVisitOptions } from '@/database/queries/visitOptions'
-import { getErrorMessage } from '@/domain/entities/errorMessages'
 import { startUnscheduledVisit } from '@/domain/useCases/inspections/startUnscheduledVisit'
-import { useLocalMutation } from '@/hooks/useLocalMutation'
+import { useAction } from '@/hooks/useAction'
 import { useLocalQuery } from '@/hooks/useLocalQuery'
 import { useServices } from '@/services'
 
@@ -34,7 +33,7 @@ export function UnscheduledVisitSheet({
   const router = useRouter()
   const { crypto, haptics } = useServices()
   const { data: options } = useLocalQuery(['visitOptions', siteId], database => getVisitOptions(database, siteId))
-  const creation = useLocalMutation(startUnscheduledVisit)
+  const creation = useAction(startUnscheduledVisit)
   // One id per sheet makes a double tap one inspection.
   const [inspectionId] = useState(() => crypto.createUuid())
   const [purpose, setPurpose] = useState<(typeof PURPOSES)[number]>('complaint')
@@ -45,17 +44,11 @@ export function UnscheduledVisitSheet({
 
   function startVisit() {
     if (!typeId) return
-    creation.mutate(
-      { inspectionId, siteId, typeId, purpose },
-      {
-        onSuccess: () => {
-          haptics.play('success')
-          onClose()
-          router.navigate(`/inspections/${inspectionId}`)
-        },
-        onError: () => haptics.play('error')
-      }
-    )
+    creation.run({ inspectionId, siteId, typeId, purpose }, () => {
+      haptics.play('success')
+      onClose()
+      router.navigate(`/inspections/${inspectionId}`)
+    })
   }
 
   return (
@@ -65,8 +58,8 @@ export function UnscheduledVisitSheet({
       onClose={onClose}
       footer={
         <>
-          {creation.error ? (
-            <Banner variant="card" tone="danger" icon={CircleAlert} title={getErrorMessage(creation.error)} />
+          {creation.errorMessage ? (
+            <Banner variant="card" tone="danger" icon={CircleAlert} title={creation.errorMessage} />
           ) : null}
           <Button
             label={typeId ? 'Start visit' : 'Choose a type'}
