@@ -12,6 +12,11 @@ const BOOLEAN_WORDS: [boolean, string[]][] = [
   [false, ['no', 'n', 'false', 'f', '0', 'inactive']]
 ]
 
+/** A house number or an ID from a numeric column can arrive as "1216.0" or "1,216". */
+function removeNumberFormat(text: string): string {
+  return text.replace(/^(\d+)\.0$|^(\d{1,3})[, ](\d{3})$/, '$1$2$3')
+}
+
 /** What all rows of a file share. */
 export type RowLayout = {
   fields: Map<string, { label: string; columnIndexes: number[] }>
@@ -39,10 +44,10 @@ export class ImportRow {
 
   /** Unvalidated, and empty when blank. */
   getRawText(key: string): string {
-    return (this.fields.get(key)?.columnIndexes ?? [])
+    const texts = (this.fields.get(key)?.columnIndexes ?? [])
       .map(index => getCellText(this.cells[index]))
       .filter(text => text !== '' && !MISSING_VALUE_PATTERN.test(text))
-      .join(' ')
+    return (texts.length > 1 ? texts.map(removeNumberFormat) : texts).join(' ')
   }
 
   /** `problem` completes a sentence that starts with the field's label and value. */
@@ -62,13 +67,18 @@ export class ImportRow {
     return text || undefined
   }
 
-  getIdentifier(key: string): string | undefined {
+  /** Keeps the punctuation, because "3.0" and "3" can be different codes. */
+  getCode(key: string): string | undefined {
     const text = this.getText(key)
     if (text && ROUNDED_NUMBER_PATTERN.test(text)) {
       throw this.createError(key, 'was rounded by a spreadsheet. Format the column as text, and export it again.')
     }
     // Spreadsheet exports protect leading zeros as ="007" or '007.
     return text?.replace(/^="(.*)"$|^'(\d.*)$/, '$1$2')
+  }
+
+  getIdentifier(key: string): string | undefined {
+    return this.getCode(key)?.replace(/^(\d+)\.0$/, '$1')
   }
 
   getInteger(key: string, min: number, max: number): number | undefined {

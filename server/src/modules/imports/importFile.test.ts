@@ -27,6 +27,7 @@ describe('importFile', () => {
     ['Windows-1252', Buffer.from(CSV, 'latin1')],
     ['UTF-16 and tabs', Buffer.from(`\uFEFF${CSV.replaceAll(',', '\t')}`, 'utf16le')],
     ['semicolons and decimal commas', CSV.replaceAll(',', ';').replaceAll('.', ',')],
+    ['an ID written as a decimal', CSV.replace('7,', '7.0,')],
     ['CRLF', CSV.replaceAll('\n', '\r\n')],
     ['other header case', CSV.replace('business_id,name', 'Business ID, NAME')],
     ['a title row', `Permitted facilities, January\n\n${CSV}`],
@@ -55,6 +56,11 @@ describe('importFile', () => {
   it('joins address parts that have their usual names', async () => {
     const { rows } = await importSites('name,street,number,street type\nMill Bakery,Mill,12,St')
     expect(rows).toMatchObject([{ address: '12 Mill St' }])
+  })
+
+  it.each(['1216.0', '1,216'])('reads the house number %s as 1216', async number => {
+    const { rows } = await importSites(`name;number;street\nMill Bakery;${number};Mill St`)
+    expect(rows).toMatchObject([{ address: '1216 Mill St' }])
   })
 
   it('joins the columns mapped to one field, in the given order', async () => {

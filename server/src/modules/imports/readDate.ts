@@ -39,7 +39,7 @@ export function readDate(row: ImportRow, key: string, addNote: (note: string) =>
         `Row ${row.rowNumber} has the date ${quoteValue(text)}, with the day first. Write dates as month/day/year or year-month-day.`
       )
     }
-    addNote('Dates are read as month/day/year.')
+    addNote('Dates are read as month/day/year, so 4/3/2027 is April 3.')
   }
   const date = parseDate(text)
   if (!isCalendarDate(date) || date < '1900' || date >= '2200') {

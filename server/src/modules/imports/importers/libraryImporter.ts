@@ -22,7 +22,7 @@ const SEVERITY_WORDS: [Severity, string[]][] = [
 
 function parseLibraryRow(row: ImportRow) {
   return {
-    code: row.requireValue('code', row.getIdentifier('code')),
+    code: row.requireValue('code', row.getCode('code')),
     title: row.getText('title'),
     category: row.getText('category'),
     defaultSeverity: row.getChoice(

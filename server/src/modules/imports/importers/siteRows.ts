@@ -66,7 +66,7 @@ export function parseSiteRow(row: ImportRow): SiteValues {
     address: row.getText('address'),
     city: row.getText('city'),
     state: row.getText('state'),
-    postalCode: row.getText('postalCode'),
+    postalCode: row.getIdentifier('postalCode'),
     coordinates: readCoordinates(row),
     apn: row.getIdentifier('apn'),
     businessName: row.getText('businessName'),
