@@ -3,7 +3,7 @@ import type { ImportField } from '../columnMapping'
 export const FACILITY_ID_FIELD: ImportField = {
   key: 'facilityId',
   label: 'Facility ID',
-  hint: 'Your own permit or business number.',
+  hint: 'Your permit or business number.',
   aliases: [
     'business id',
     'site id',
