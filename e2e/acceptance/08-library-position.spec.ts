@@ -23,40 +23,37 @@ test.beforeEach(async ({ database, scenario, phone }) => {
 
 test('going back from Edit returns to item 40, highlighted', async ({ phone: { page } }) => {
   const row = getLibraryRow(page, 'A-40')
-  await scrollLibraryTo(page, row)
-  const rowTop = await getRowTop(row)
+  const rowTop = await scrollLibraryTo(page, row)
 
   await getButton(page, 'Edit A-40').click()
   await getButton(page, 'Close').click()
 
   await expect(page.getByTestId('highlighted-library-row')).toContainText('A-40')
-  await expect.poll(async () => Math.round((await row.boundingBox())?.y ?? 0)).toBe(rowTop)
+  await expect.poll(() => getRowTop(row)).toBe(rowTop)
 })
 
 test('saving from Edit returns to the same search and offset among 2,000 items', async ({ phone: { page } }) => {
   await page.getByRole('searchbox').fill('drum')
   await expect(getLibraryRow(page, 'A-1')).toBeHidden()
-  const row = getLibraryRow(page, 'A-364')
-  await scrollLibraryTo(page, row)
-  const rowTop = await getRowTop(row)
+  const row = getLibraryRow(page, 'A-124')
+  const rowTop = await scrollLibraryTo(page, row)
 
-  await getButton(page, 'Edit A-364').click()
+  await getButton(page, 'Edit A-124').click()
   await getButton(page, 'Save violation').click()
 
   await expect(page.getByRole('searchbox')).toHaveValue('drum')
-  await expect(page.getByTestId('highlighted-library-row')).toContainText(/A-364.*Recorded/)
-  await expect.poll(async () => Math.round((await row.boundingBox())?.y ?? 0)).toBe(rowTop)
+  await expect(page.getByTestId('highlighted-library-row')).toContainText(/A-124.*Recorded/)
+  await expect.poll(() => getRowTop(row)).toBe(rowTop)
 })
 
 test('reopening the library returns to the item that was selected last', async ({ phone: { page } }) => {
   const row = getLibraryRow(page, 'A-40')
-  await scrollLibraryTo(page, row)
-  const rowTop = await getRowTop(row)
+  const rowTop = await scrollLibraryTo(page, row)
   await row.getByRole('button').first().click()
   await getButton(page, 'Save violation').click()
 
   await getButton(page, 'Add violation').click()
 
   await expect(page.getByTestId('highlighted-library-row')).toContainText('A-40')
-  await expect.poll(async () => Math.round((await row.boundingBox())?.y ?? 0)).toBe(rowTop)
+  await expect.poll(() => getRowTop(row)).toBe(rowTop)
 })

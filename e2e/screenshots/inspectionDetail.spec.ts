@@ -26,6 +26,7 @@ demoTest('the four tabs', async ({ phone }) => {
   await captureAppScreen(page, 'detail-notes')
 
   await page.getByTestId('photo-card').first().click()
+  await expect(getButton(page, 'Next photo')).toBeVisible()
   await captureAppScreen(page, 'photo-viewer')
   await getButton(page, 'Close').click()
 
@@ -43,12 +44,14 @@ demoTest('the library and the editor', async ({ phone }) => {
   await phone.signIn(TEST_LOGINS.dana)
   await openInspection(page, 'Alder Plating Works')
   await page.getByRole('button', { name: /still open/ }).click()
+  await expect(page.getByTestId('violation-card')).toBeVisible()
   await captureAppScreen(page, 'open-violations')
   await getButton(page, 'Back').click()
 
   await openTab(page, 'Violations')
   await getButton(page, 'Add violation').click()
   await getButton(page, 'Edit HW-112').click()
+  await expect(getButton(page, 'Save violation')).toBeVisible()
   await captureAppScreen(page, 'violation-edit')
 
   await getButton(page, 'Link or unlink photos').click()
@@ -72,6 +75,7 @@ demoTest('review, signing and submission', async ({ phone }) => {
   await captureAppScreen(page, 'detail-completed')
 
   await getButton(page, 'Review and sign').click()
+  await expect(page.getByText('Not yet final.')).toBeVisible()
   await captureAppScreen(page, 'review')
 
   await getButton(page, 'Sign').click()

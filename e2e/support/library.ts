@@ -1,26 +1,21 @@
-import type { Locator, Page } from '@playwright/test'
+import { expect, type Locator, type Page } from '@playwright/test'
 
-import { expect } from './test'
-
-/** Scrolls the library a screen at a time, as a user does, until `row` has been rendered, then brings it into view. */
-export async function scrollLibraryTo(page: Page, row: Locator): Promise<void> {
-  await page.getByTestId('library-list').hover()
-  await expect
-    .poll(
-      async () => {
-        if ((await row.count()) === 0) await page.mouse.wheel(0, 500)
-
-        return row.count()
-      },
-      { intervals: [50], timeout: 30_000 }
-    )
-    .toBe(1)
-  await row.evaluate(element => element.scrollIntoView({ block: 'center' }))
-}
-
-/** The row's distance from the top of the screen, once it has stopped moving. */
-export async function getRowTop(row: Locator): Promise<number> {
+/** Scrolls the library down a screen at a time until `row` is in the middle, and resolves to the row's top. */
+export async function scrollLibraryTo(page: Page, row: Locator): Promise<number> {
+  const list = page.getByTestId('library-list')
+  await list.hover()
+  await expect(async () => {
+    if ((await row.count()) === 0) await page.mouse.wheel(0, 600)
+    // The list recycles rows, so the element can become another item's while it is being scrolled to.
+    await row.evaluateAll(elements => elements[0]?.scrollIntoView({ block: 'center' }))
+    await expect(row).toBeInViewport({ ratio: 1, timeout: 100 })
+  }).toPass({ intervals: [0], timeout: 45_000 })
   await row.hover()
 
+  return getRowTop(row)
+}
+
+/** The row's distance from the top of the screen. */
+export async function getRowTop(row: Locator): Promise<number> {
   return Math.round((await row.boundingBox())?.y ?? Number.NaN)
 }

@@ -1,4 +1,4 @@
-import type { Inspection, Settings, Site } from './records'
+import type { Inspection, Settings } from './records'
 
 export function getTypeName({ inspectionTypes }: Settings, typeId: Inspection['typeId']): string {
   return inspectionTypes.find(type => type.id === typeId)?.name ?? 'Inspection'
@@ -6,8 +6,4 @@ export function getTypeName({ inspectionTypes }: Settings, typeId: Inspection['t
 
 export function getUserName({ inspectors, user }: Settings, userId: string): string {
   return [user, ...inspectors].find(candidate => candidate.id === userId)?.displayName ?? 'Former inspector'
-}
-
-export function formatSiteAddress({ address, city }: Pick<Site, 'address' | 'city'>): string {
-  return [address, city].filter(Boolean).join(', ')
 }

@@ -1,6 +1,7 @@
 import { findScoreResult, isCitedViolation } from '@placard/core'
 import { useLocalSearchParams, useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
+import { useWindowDimensions } from 'react-native'
 
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
@@ -8,6 +9,7 @@ import { TabStrip } from '@/components/TabStrip'
 import { STATUS_APPEARANCES } from '@/constants/statusAppearance'
 import { getTypeName } from '@/domain/entities/describeInspection'
 import { MessageList } from '@/features/InspectionList/MessageList'
+import { SyncBanner } from '@/features/SyncQueue/SyncBanner'
 import { useGoBack } from '@/hooks/useGoBack'
 import { joinParts } from '@/utils/format'
 
@@ -25,6 +27,9 @@ import { INSPECTION_TABS } from './routes'
 import { ScoreTile } from './ScoreTile'
 import { ViolationsTab } from './violations/ViolationsTab'
 
+/** On a narrower screen, the full labels would push the Fields tab out of view. */
+const MIN_FULL_TABS_WIDTH = 360
+
 export function InspectionDetailScreen(): ReactElement {
   return <InspectionLoader title="Inspection" Content={InspectionTabs} />
 }
@@ -34,6 +39,7 @@ function InspectionTabs(props: InspectionProps): ReactElement {
   const { inspection, site, settings } = detail
   const router = useRouter()
   const goBack = useGoBack()
+  const { width } = useWindowDimensions()
   const params = useLocalSearchParams<{ tab?: string }>()
   const tab = INSPECTION_TABS.find(candidate => candidate === params.tab) ?? 'overview'
   const form = useInspectionFields(props)
@@ -52,7 +58,7 @@ function InspectionTabs(props: InspectionProps): ReactElement {
         tabs={[
           { value: 'overview', label: 'Overview' },
           { value: 'violations', label: 'Violations', count: inspection.violations.filter(isCitedViolation).length },
-          { value: 'notes', label: 'Notes & Photos' },
+          { value: 'notes', label: width < MIN_FULL_TABS_WIDTH ? 'Notes' : 'Notes & Photos' },
           { value: 'fields', label: 'Fields' }
         ]}
         value={tab}
@@ -67,6 +73,7 @@ function InspectionTabs(props: InspectionProps): ReactElement {
       ) : (
         <ReadOnlyBanner detail={detail} />
       )}
+      {tab === 'overview' || tab === 'notes' ? <SyncBanner /> : null}
       <MessageList inspectionId={inspection.id} />
 
       {tab === 'overview' ? <OverviewTab {...props} /> : null}

@@ -1,5 +1,6 @@
 import { SPACING } from '@placard/core'
 import { useLocalSearchParams, useRouter } from 'expo-router'
+import orderBy from 'lodash/orderBy'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import ImageOff from 'lucide-react-native/icons/image-off'
@@ -28,7 +29,7 @@ export function PhotoViewerScreen(): ReactElement {
 
 function PhotoViewer(props: InspectionProps): ReactElement {
   const { inspection, site } = props.detail
-  const { photos } = inspection
+  const photos = orderBy(inspection.photos, ({ takenAt }) => Date.parse(takenAt), 'desc')
   const router = useRouter()
   const goBack = useGoBack()
   const { photoId } = useLocalSearchParams<{ photoId: string }>()

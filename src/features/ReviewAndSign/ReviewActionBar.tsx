@@ -1,5 +1,4 @@
 import Printer from 'lucide-react-native/icons/printer'
-import Send from 'lucide-react-native/icons/send'
 import Share from 'lucide-react-native/icons/share'
 import { useState, type ReactElement } from 'react'
 
@@ -36,9 +35,7 @@ export function ReviewActionBar({ detail, canSubmit }: { detail: InspectionDetai
         isLoading={share.isPending}
         onPress={() => share.run({ detail, method: 'share' })}
       />
-      {canSubmit ? (
-        <Button label="Submit" icon={Send} isCompact isExpanded onPress={() => setIsSubmitOpen(true)} />
-      ) : null}
+      {canSubmit ? <Button label="Submit" isCompact isExpanded onPress={() => setIsSubmitOpen(true)} /> : null}
       {isSubmitOpen ? <SubmitSheet detail={detail} onClose={() => setIsSubmitOpen(false)} /> : null}
     </ActionBar>
   )

@@ -44,7 +44,7 @@ function Review({ detail, isEditable }: InspectionProps): ReactElement {
       {report.isFinal ? (
         <Banner tone="success" icon={Lock} title="Final report." message="It can no longer be changed." />
       ) : (
-        <Banner tone="warning" icon={FileClock} title="Not yet final." message="This is what the owner will get." />
+        <Banner tone="warning" icon={FileClock} title="Not yet final." message="The owner’s copy." />
       )}
       <ScreenScrollView>
         <RowGroup>

@@ -49,11 +49,7 @@ export function SignatureSheet({ inspectionId, outcome, onClose }: SignatureShee
   return (
     <Sheet
       title={isSigning ? 'Sign the report' : 'Declined to sign'}
-      subtitle={
-        isSigning
-          ? 'Your signature shows that you received this report.'
-          : 'The report says that the person in charge declined.'
-      }
+      subtitle={isSigning ? 'It shows that you received it.' : 'The report says that the person in charge declined.'}
       hasUnsavedInput={path !== ''}
       onClose={onClose}
       footer={

@@ -1,6 +1,7 @@
 import {
   addDays,
   formatCount,
+  getCalendarDate,
   MAX_LONG_TEXT_LENGTH,
   SEVERITIES,
   SEVERITY_LABELS,
@@ -31,7 +32,7 @@ import { FieldControls } from '@/features/InspectionDetail/fields/FieldControls'
 import { FormulaResults } from '@/features/InspectionDetail/fields/FormulaResults'
 import { useRevealOnLayout } from '@/features/InspectionDetail/fields/useRevealOnLayout'
 import { useGoBack } from '@/hooks/useGoBack'
-import { useToday } from '@/hooks/useToday'
+import { useServices } from '@/services'
 import { joinParts } from '@/utils/format'
 
 import { getEditorState, type EditorInput } from './getEditorState'
@@ -52,8 +53,8 @@ const SEVERITY_OPTIONS = SEVERITIES.map(value => ({
 type ViolationEditorProps = EditorInput & { updateDraft: (update: (draft: ViolationDraft) => ViolationDraft) => void }
 
 export function ViolationEditor({ updateDraft, ...input }: ViolationEditorProps): ReactElement {
-  const { inspection } = input.detail
-  const today = useToday()
+  const { inspection, settings } = input.detail
+  const today = getCalendarDate(useServices().clock.now(), settings.agency.timeZone)
   const goBack = useGoBack()
   const state = getEditorState(input, today)
   const { violationId, recorded, form, problems } = state

@@ -1,5 +1,6 @@
 import {
   computeScore,
+  formatSiteAddress,
   getCalendarDate,
   getReportFields,
   type InspectionReport,
@@ -7,7 +8,7 @@ import {
 } from '@placard/core'
 
 import type { InspectionDetail } from '@/database/queries/inspectionDetail'
-import { formatSiteAddress, getTypeName, getUserName } from '@/domain/entities/describeInspection'
+import { getTypeName, getUserName } from '@/domain/entities/describeInspection'
 import { getInspectionFields } from '@/domain/entities/inspectionRules'
 import type { Signature } from '@/domain/entities/records'
 import { isRepeatViolation } from '@/domain/entities/violationHistory'

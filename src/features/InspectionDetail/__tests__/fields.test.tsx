@@ -61,12 +61,14 @@ describe('a formula field', () => {
 })
 
 describe('typed input', () => {
-  test('is stored as a draft on the keystroke', async () => {
+  test('is stored as a draft before the typing pause', async () => {
     const { dependencies } = await renderFields([DRUMS])
 
     await typeText('Drums on site', '1,5')
 
-    expect(await getDraft(dependencies.database, DRAFT_KEYS.fields(INSPECTION_ID))).toEqual({ [DRUMS.id]: '1,5' })
+    await waitFor(async () =>
+      expect(await getDraft(dependencies.database, DRAFT_KEYS.fields(INSPECTION_ID))).toEqual({ [DRUMS.id]: '1,5' })
+    )
   })
 
   test('that a killed app left as a draft is saved when the inspection opens', async () => {

@@ -3,8 +3,8 @@ import { INSPECTION_ID } from '@dev/fakes/recordFactories'
 import { renderApp } from '@dev/jest/render'
 import { fireEvent, screen } from '@testing-library/react-native'
 
-import { getInspectionDetail, type LocalInspection } from '@/database/queries/inspectionDetail'
-import type { SyncPage } from '@/domain/entities/records'
+import { getInspectionWithSite } from '@/database/queries/inspections'
+import type { Inspection, SyncPage } from '@/domain/entities/records'
 
 /** Launches an offline phone that holds `records`, at `subpath` below the default inspection's route. */
 export async function renderInspection(subpath: string, records: Partial<SyncPage> = {}): Promise<SignedInPhone> {
@@ -18,11 +18,12 @@ export function launchApp({ services }: SignedInPhone, subpath: string): void {
   renderApp(services, `/inspections/${INSPECTION_ID}${subpath}`)
 }
 
-export async function readInspection({ dependencies }: SignedInPhone): Promise<LocalInspection> {
-  const detail = await getInspectionDetail(dependencies.database, INSPECTION_ID)
-  if (!detail) throw new Error(`inspectionId ${INSPECTION_ID} is not in the database`)
+/** Reads without a transaction, because the running app uses the same connection. */
+export async function readInspection({ dependencies }: SignedInPhone): Promise<Inspection> {
+  const row = await getInspectionWithSite(dependencies.database, INSPECTION_ID)
+  if (!row) throw new Error(`inspectionId ${INSPECTION_ID} is not in the database`)
 
-  return detail.inspection
+  return row.inspection
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {

@@ -2,7 +2,6 @@ import { useRouter } from 'expo-router'
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
 import Check from 'lucide-react-native/icons/check'
 import FileText from 'lucide-react-native/icons/file-text'
-import PenLine from 'lucide-react-native/icons/pen-line'
 import Play from 'lucide-react-native/icons/play'
 import Send from 'lucide-react-native/icons/send'
 import { useState, type ReactElement } from 'react'
@@ -61,7 +60,7 @@ export function InspectionActionBar({ detail, isEditable, runIfComplete }: Inspe
         <Button
           label="Review and sign"
           variant="secondary"
-          icon={PenLine}
+
           isExpanded
           onPress={() => runIfComplete(openReview)}
         />

@@ -1,4 +1,4 @@
-import { computeScore, formatFormulaResult, summarizeViolations } from '@placard/core'
+import { computeScore, formatFormulaResult, getCalendarDate, summarizeViolations } from '@placard/core'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import PencilLine from 'lucide-react-native/icons/pencil-line'
 import Send from 'lucide-react-native/icons/send'
@@ -21,7 +21,6 @@ import type { Signature } from '@/domain/entities/records'
 import { getFollowUpDate } from '@/domain/entities/violationHistory'
 import { submitInspection } from '@/domain/useCases/inspections/submitInspection'
 import { useAction } from '@/hooks/useAction'
-import { useToday } from '@/hooks/useToday'
 import { useServices } from '@/services'
 
 import { useUnsavedInputNames } from './useUnsavedInputNames'
@@ -32,9 +31,9 @@ const FOLLOW_UP_OPTIONS = [
 ]
 
 export function SubmitSheet({ detail, onClose }: { detail: InspectionDetail; onClose: () => void }): ReactElement {
-  const { inspection, site } = detail
-  const { haptics } = useServices()
-  const today = useToday()
+  const { inspection, site, settings } = detail
+  const { clock, haptics } = useServices()
+  const today = getCalendarDate(clock.now(), settings.agency.timeZone)
   const submit = useAction(submitInspection)
   const unsavedInputNames = useUnsavedInputNames(inspection.id)
   const [followUpDate, setFollowUpDate] = useState<string | null>(null)

@@ -1,4 +1,4 @@
-import { SPACING } from '@placard/core'
+import { formatSiteAddress, SPACING } from '@placard/core'
 import { useRouter } from 'expo-router'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactElement } from 'react'
@@ -9,7 +9,6 @@ import { Icon } from '@/components/Icon'
 import { ValueRow } from '@/components/ListRow'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
-import { formatSiteAddress } from '@/domain/entities/describeInspection'
 import type { LocalInspectionStatus, Site } from '@/domain/entities/records'
 import { SiteMap } from '@/features/Map/SiteMap'
 
