@@ -1,5 +1,5 @@
 import { buildInspection, LIBRARY_ITEM_ID } from '@dev/fakes/recordFactories'
-import { screen, waitFor } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import {
   pressButton,
@@ -47,7 +47,8 @@ describe('on a signed inspection', () => {
     expect(await screen.findByText(/This removes the signature of Ruth Calloway/)).toBeOnTheScreen()
     await pressButton('Change report')
 
-    await waitFor(async () => expect((await readInspection(phone)).signature).toBeNull())
+    await screen.findByTestId('inspection-card')
+    expect((await readInspection(phone)).signature).toBeNull()
   })
 
   test('cancelling the warning keeps the field as it was', async () => {

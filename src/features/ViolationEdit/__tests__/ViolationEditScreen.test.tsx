@@ -1,6 +1,6 @@
 import { createSignedInPhone } from '@dev/fakes/createSignedInPhone'
 import { buildFieldDefinition, buildLibraryItem, buildSettings, LIBRARY_ITEM_ID } from '@dev/fakes/recordFactories'
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 import {
   launchApp,
@@ -110,11 +110,10 @@ test("a violation's custom field is saved with it", async () => {
   await typeText('Gallons spilled', '2,5')
   await pressButton('Save violation')
 
-  await waitFor(async () =>
-    expect((await readInspection(phone)).fieldValues).toEqual([
-      { defId: 'field-drums', recordId: 'inspection-1:item-open-container', value: 2.5 }
-    ])
-  )
+  await screen.findByTestId('inspection-card')
+  expect((await readInspection(phone)).fieldValues).toEqual([
+    { defId: 'field-drums', recordId: 'inspection-1:item-open-container', value: 2.5 }
+  ])
 })
 
 test.each([
@@ -132,5 +131,6 @@ test.each([
   await pressButton('7 days')
   await pressButton('Save violation')
 
-  await waitFor(async () => expect((await readInspection(phone)).violations).toMatchObject([{ correctBy }]))
+  await screen.findByTestId('inspection-card')
+  expect((await readInspection(phone)).violations).toMatchObject([{ correctBy }])
 })
