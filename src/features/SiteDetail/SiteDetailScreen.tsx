@@ -42,8 +42,13 @@ export function SiteDetailScreen(): ReactElement {
           <View style={styles.summary}>
             <View>
               <Text variant="cardTitle" selectable>
-                {site.businessName ?? site.name}
+                {site.name}
               </Text>
+              {site.businessName ? (
+                <Text variant="secondary" color="textSecondary" selectable>
+                  {site.businessName}
+                </Text>
+              ) : null}
               <Text variant="secondary" color="textSecondary" selectable>
                 {formatFullAddress(site)}
               </Text>

@@ -22,13 +22,16 @@ export function getSiteSections(site: Site, definitions: FieldDefinition[]): Sit
   function createCustomRows(isCers: boolean): SiteRow[] {
     return getFieldDefinitions({ definitions }, 'site')
       .filter(definition => definition.isCers === isCers)
-      .map(definition => {
+      .flatMap(definition => {
         const result = formulaResults.find(entry => entry.definition.id === definition.id)?.result
         const text = result
           ? formatFormulaResult(result)
           : formatFieldValue(definition, readValue(definition.id, site.id))
 
-        return { key: definition.id, label: definition.label, text }
+        // An empty field of one program, such as a tank count at a restaurant, does not apply to the site.
+        const isOmitted = text === '' && definition.inspectionTypeIds.length > 0
+
+        return isOmitted ? [] : [{ key: definition.id, label: definition.label, text }]
       })
   }
 

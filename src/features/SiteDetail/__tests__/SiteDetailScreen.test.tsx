@@ -71,7 +71,7 @@ describe('SiteDetailScreen', () => {
 
     renderApp(services, '/sites/site-other')
 
-    expect(await screen.findByText('Zephyr Deli')).toBeOnTheScreen()
+    expect(await screen.findByRole('heading', { name: 'Zephyr Deli' })).toBeOnTheScreen()
   })
 })
 
@@ -83,6 +83,12 @@ describe('getSiteSections', () => {
     expect(getSiteSections(site, [tankCount])).toMatchObject([
       { title: 'CERS', rows: [{ text: '10482731' }, { text: '' }, { label: 'Tanks', text: '3' }] }
     ])
+  })
+
+  test('omits an empty field that is limited to some inspection types', () => {
+    const poolVolume = { ...tankCount, id: 'volume', label: 'Pool volume', inspectionTypeIds: ['type-pool'] }
+
+    expect(getSiteSections(site, [poolVolume])[0]?.rows.map(row => row.label)).toEqual(['CERS ID', 'Facility type'])
   })
 
   test('computes a site formula', () => {
