@@ -24,7 +24,7 @@ export const LIBRARY_ITEM_ID = 'item-open-container'
 
 const INSTANT = '2027-01-04T16:00:00.000Z'
 
-function buildInspector(overrides: Partial<Inspector> = {}): Inspector {
+export function buildInspector(overrides: Partial<Inspector> = {}): Inspector {
   return {
     id: COLLEAGUE_ID,
     displayName: 'Linh Tran',
@@ -117,7 +117,7 @@ export function buildSite(overrides: Partial<Site> = {}): Site {
   }
 }
 
-function buildPastViolation(overrides: Partial<PastViolation> = {}): PastViolation {
+export function buildPastViolation(overrides: Partial<PastViolation> = {}): PastViolation {
   return {
     id: `inspection-past:${LIBRARY_ITEM_ID}`,
     inspectionId: 'inspection-past',
