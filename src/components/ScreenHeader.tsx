@@ -6,6 +6,7 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { CONTENT_COLUMN } from '@/constants/theme'
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen'
 import { createStyles } from '@/hooks/useTheme'
 
 import { IconButton } from './IconButton'
@@ -36,6 +37,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
+  const stackTitleVariant = useIsNarrowScreen() ? 'cardTitle' : 'heading'
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <View style={styles.content}>
@@ -52,7 +54,7 @@ export function ScreenHeader({
           <View style={styles.texts}>
             <Text
               role="heading"
-              variant={onBack ? 'heading' : 'screenTitle'}
+              variant={onBack ? stackTitleVariant : 'screenTitle'}
               color="onHeader"
               numberOfLines={2}
               maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}

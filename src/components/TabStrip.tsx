@@ -1,5 +1,5 @@
 import { SPACING } from '@placard/core'
-import type { ReactElement } from 'react'
+import { type ReactElement, useEffect, useRef, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 
 import { CONTENT_COLUMN } from '@/constants/theme'
@@ -8,18 +8,29 @@ import { createStyles } from '@/hooks/useTheme'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
+const PREVIOUS_TAB_VISIBLE_WIDTH = 96
+
 type TabStripProps<Value> = {
   tabs: readonly { value: Value; label: string; count?: number }[]
   value: Value
   onChange: (value: Value) => void
 }
 
-/** Underlined tabs below a screen header. They scroll when they do not fit. */
+/** Underlined tabs below a screen header. When they do not fit, they scroll to keep the selected one in view. */
 export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStripProps<Value>): ReactElement {
   const styles = useStyles()
+  const scrollViewRef = useRef<ScrollView>(null)
+  const [offsetsByValue, setOffsetsByValue] = useState<Record<string, number>>({})
+  const selectedOffset = offsetsByValue[value] ?? 0
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: Math.max(selectedOffset - PREVIOUS_TAB_VISIBLE_WIDTH, 0) })
+  }, [selectedOffset])
+
   return (
     <View style={styles.strip}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         style={CONTENT_COLUMN}
@@ -34,6 +45,9 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStr
                 key={tab.value}
                 role="tab"
                 aria-selected={isSelected}
+                onLayout={({ nativeEvent: { layout } }) =>
+                  setOffsetsByValue(offsets => ({ ...offsets, [tab.value]: layout.x }))
+                }
                 onPress={() => onChange(tab.value)}
                 style={[styles.tab, isSelected && styles.selected]}
               >

@@ -2,7 +2,6 @@ import { hasReachedStatus } from '@placard/core'
 import { useRouter } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
-import { useWindowDimensions } from 'react-native'
 
 import { Avatar } from '@/components/Avatar'
 import { IconButton } from '@/components/IconButton'
@@ -13,19 +12,17 @@ import { SearchField } from '@/components/SearchField'
 import { Touchable } from '@/components/Touchable'
 import type { InspectionSummary } from '@/database/queries/inspectionSummaries'
 import { useLastSyncedText } from '@/features/SyncQueue/useLastSyncedText'
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen'
 import { useSettings } from '@/hooks/useSettings'
 import { createStyles } from '@/hooks/useTheme'
 import { useToday } from '@/hooks/useToday'
 import { formatDayHeading, getInitials, joinParts } from '@/utils/format'
 
-/** Below this width the long date and the long placeholder do not fit. */
-const MIN_REGULAR_WIDTH = 375
-
 type ListHeaderProps = { allInspections: InspectionSummary[]; query: string; onChangeQuery: (query: string) => void }
 
 export function ListHeader({ allInspections, query, onChangeQuery }: ListHeaderProps): ReactElement {
   const styles = useStyles()
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH
+  const isNarrow = useIsNarrowScreen()
   const router = useRouter()
   const today = useToday()
   const user = useSettings()?.user

@@ -33,6 +33,9 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               }}
               style={styles.tab}
             >
+              <Text variant="badge" color={color} maxFontSizeMultiplier={1.4} style={styles.label}>
+                {options.title}
+              </Text>
               <View aria-hidden>
                 {options.tabBarIcon?.({ focused: isSelected, color: colors[color], size: ICON_SIZE })}
                 {options.tabBarBadge ? (
@@ -43,9 +46,6 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                   </View>
                 ) : null}
               </View>
-              <Text variant="badge" color={color} maxFontSizeMultiplier={1.4} style={styles.label}>
-                {options.title}
-              </Text>
             </Touchable>
           )
         })}
@@ -57,7 +57,15 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 const useStyles = createStyles(colors => ({
   bar: { backgroundColor: colors.surface, borderTopColor: colors.border, borderTopWidth: 1 },
   tabs: { ...CONTENT_COLUMN, flexDirection: 'row' },
-  tab: { alignItems: 'center', flex: 1, gap: 2, paddingBottom: 6, paddingTop: SPACING.sm },
+  // Reversed, so that the title comes before the count in reading order, as in the accessible name.
+  tab: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'column-reverse',
+    gap: 2,
+    paddingBottom: 6,
+    paddingTop: SPACING.sm
+  },
   label: { fontSize: 12 },
   badge: {
     alignItems: 'center',

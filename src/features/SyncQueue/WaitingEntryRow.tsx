@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
 
 import { ListRow } from '@/components/ListRow'
 import { SyncBadge } from '@/components/StatusBadges'
+import { Text } from '@/components/Text'
 import type { QueueEntry } from '@/database/queries/queueEntries'
 import { useSyncStatus } from '@/hooks/useSyncStatus'
 import { useServices } from '@/services'
@@ -14,14 +16,24 @@ export function WaitingEntryRow({ entry, onOpen }: { entry: QueueEntry; onOpen: 
   const progress = useSyncStatus(({ activeUpload }) =>
     activeUpload?.itemId === entry.id ? activeUpload.fraction : undefined
   )
-  const lines = [joinParts(entry.siteName, formatTimestamp(entry.createdAt, now)), describeDelay(entry, now)]
+  const delayText = describeDelay(entry, now)
   return (
-    <ListRow
-      icon={ENTRY_ICONS[entry.kind]}
-      title={entry.title}
-      subtitle={lines.filter(Boolean).join('\n')}
-      trailing={<SyncBadge state={progress === undefined ? entry.syncState : 'uploading'} progress={progress} />}
-      onPress={onOpen}
-    />
+    <>
+      <ListRow
+        icon={ENTRY_ICONS[entry.kind]}
+        title={entry.title}
+        subtitle={joinParts(entry.siteName, formatTimestamp(entry.createdAt, now))}
+        trailing={<SyncBadge state={progress === undefined ? entry.syncState : 'uploading'} progress={progress} />}
+        onPress={onOpen}
+      />
+      {delayText ? (
+        <Text variant="secondary" color="textSecondary" style={styles.delay}>
+          {delayText}
+        </Text>
+      ) : null}
+    </>
   )
 }
+
+// The left padding lines the text up with the row's title.
+const styles = StyleSheet.create({ delay: { marginTop: -6, paddingBottom: 12, paddingLeft: 46, paddingRight: 14 } })

@@ -12,7 +12,6 @@ import type { SiteSummary } from '@/domain/entities/records'
 import { downloadSite } from '@/domain/useCases/sync/downloadSite'
 import { useLocalMutation } from '@/hooks/useLocalMutation'
 import { useColors } from '@/hooks/useTheme'
-import { joinParts } from '@/utils/format'
 
 type SiteResultsProps = { label: string; sites: SiteSummary[]; needsDownload?: boolean }
 
@@ -40,19 +39,26 @@ export function SiteResults({ label, sites, needsDownload }: SiteResultsProps): 
     <>
       <SectionLabel label={label} />
       <RowGroup>
-        {sites.map(({ id, name, address, city, cersId }) => (
+        {sites.map(site => (
           <ListRow
-            key={id}
+            key={site.id}
             icon={Building}
-            title={name}
-            subtitle={joinParts(city ? `${address}, ${city}` : address, cersId && `CERS\u00A0${cersId}`)}
+            title={site.name}
+            subtitle={describeSite(site)}
             trailing={
-              id === downloadingSiteId ? <ActivityIndicator aria-label="Opening" color={colors.accent} /> : undefined
+              site.id === downloadingSiteId ? (
+                <ActivityIndicator aria-label="Opening" color={colors.accent} />
+              ) : undefined
             }
-            onPress={() => openSite(id)}
+            onPress={() => openSite(site.id)}
           />
         ))}
       </RowGroup>
     </>
   )
+}
+
+function describeSite({ address, city, cersId }: SiteSummary): string {
+  const location = city ? `${address}, ${city}` : address
+  return cersId ? `${location}\nCERS ID ${cersId}` : location
 }
