@@ -1,7 +1,6 @@
 import { Hono } from 'hono'
 import { except } from 'hono/combine'
 import { csrf } from 'hono/csrf'
-import { trimTrailingSlash } from 'hono/trailing-slash'
 import { limitBodySize } from '../../apiRouter'
 import type { Dependencies } from '../../dependencies'
 import { createPageSecurityHeaders } from '../assets'
@@ -30,7 +29,8 @@ const UPLOAD_PATHS = ['/admin/map/basemap', '/admin/import']
 /** Mount at `/admin`. */
 export function createBackOfficeRoutes(dependencies: Dependencies): Hono<BackOfficeEnv> {
   return new Hono<BackOfficeEnv>()
-    .use(trimTrailingSlash(), createPageSecurityHeaders(), csrf({ origin: dependencies.config.publicUrl }))
+    .use(createPageSecurityHeaders(), csrf({ origin: dependencies.config.publicUrl }))
+    .use(async (context, next) => (context.req.path === '/admin/' ? context.redirect('/admin') : next()))
     .use(except(UPLOAD_PATHS, limitBodySize()))
     .route('/', createSessionRoutes(dependencies))
     .use(requireAdministrator(dependencies))

@@ -36,7 +36,7 @@ function selectShapes({ agencyId, parcelId, lat, lon }: ParcelMapProps): SQL {
     order by 1`
 }
 
-/** Draws the parcel, or else the coordinates, among the neighbouring parcels. Draws nothing where there are none. */
+/** Draws the parcel, or else the coordinates, among the neighboring parcels. Draws nothing where there are none. */
 export async function ParcelMap(props: ParcelMapProps): Promise<JSX.Element> {
   const { rows: shapes } = await props.database.execute<Shape>(selectShapes(props))
   if (!shapes[0]) return <></>

@@ -2,7 +2,7 @@ import { normalizeAddress } from '@placard/core'
 import { and, eq, like, or, type SQL } from 'drizzle-orm'
 import type { JSX } from 'hono/jsx/jsx-runtime'
 import { Check, LandPlot, Upload } from 'lucide-static'
-import { type Agency, parcels } from '../../../database/schema'
+import { addressPoints, type Agency, parcels } from '../../../database/schema'
 import {
   Badge,
   Button,
@@ -47,6 +47,16 @@ function BasemapCard({ agency, form }: { agency: Agency; form?: FormState }): JS
           <Button icon={Upload}>{agency.basemapKey ? 'Replace basemap' : 'Upload basemap'}</Button>
         </div>
       </Form>
+    </Card>
+  )
+}
+
+async function AddressesCard({ context }: { context: BackOfficeContext }): Promise<JSX.Element> {
+  const { database, agency } = context.var
+  const [addressPoint] = await database.select({ id: addressPoints.id }).from(addressPoints).where(eq(addressPoints.agencyId, agency.id)).limit(1)
+  return (
+    <Card title="Address points" actions={addressPoint ? <Badge tone="success" icon={Check}>Imported</Badge> : <Badge>None yet</Badge>}>
+      <p class="secondary">They give the app’s map its house numbers and address search, and place sites that have no coordinates.</p>
     </Card>
   )
 }
@@ -139,6 +149,7 @@ export async function renderMapPage(
       </div>
       <div class="stack">
         <BasemapCard agency={agency} form={basemapForm} />
+        <AddressesCard context={context} />
         <MapAreaCard agency={agency} form={areaForm} />
       </div>
     </div>

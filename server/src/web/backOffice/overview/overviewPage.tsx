@@ -8,21 +8,10 @@ import type { BackOfficeContext } from '../context'
 import { createInspectionColumns } from '../inspections/inspectionTable'
 import { renderPage } from '../renderPage'
 import { describeLastRun, RunScheduleButton } from '../schedules/scheduleRuns'
+import { Statistic } from '../Statistic'
 import { countFlaggedSchedules, getWeekSummary, listAgenda, listWorkloads, type Workload } from './loadOverview'
 import { getSetupProgress, SetupChecklist } from './SetupChecklist'
 import { WorkloadChart } from './WorkloadChart'
-
-type StatisticProps = { href: string; label: string; count: number; detail: string; isUrgent?: boolean }
-
-function Statistic({ href, label, count, detail, isUrgent }: StatisticProps): JSX.Element {
-  return (
-    <a class="card statistic stack-tight" href={href}>
-      <span class="secondary">{label}</span>
-      <strong class={isUrgent && count > 0 ? 'numeric text-danger' : 'numeric'}>{formatNumber(count)}</strong>
-      <span class="secondary">{detail}</span>
-    </a>
-  )
-}
 
 function OverdueStatistic({ workloads, today }: { workloads: Workload[]; today: string }): JSX.Element {
   const count = workloads.reduce((total, workload) => total + workload.overdueCount, 0)

@@ -86,7 +86,7 @@ describe('site form', () => {
 })
 
 describe('site page', () => {
-  it('draws the site’s parcel above its neighbour, and no distant parcel', async () => {
+  it('draws the site’s parcel above its neighbor, and no distant parcel', async () => {
     const { agency, client, readPage, site } = await setUpBackOffice(server)
     await insertParcels(database, agency, [
       { apn: '1', address: '12 Mill St' },
