@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto'
+
 import type { Page } from '@playwright/test'
 
 import { TEST_LOGINS } from '../../dev/seed/testLogins'
+import { editRecords } from '../../server/src/database/schema'
 import { insertAgency, insertUser } from '../../server/test/factories'
 import { openSection, signInToBackOffice } from '../support/backOffice'
 import { captureWebPage } from '../support/captureScreen'
@@ -73,6 +76,26 @@ demoTest('records and forms', async ({ page }) => {
   await capture(page, 'person')
   await openRecord(page, '/admin/map?q=foundry', '-')
   await capture(page, 'parcel')
+})
+
+test('an audit trail with a refused edit', async ({ database, page, scenario }) => {
+  const { agency, inspection, inspector, libraryItem } = scenario
+  const edit = { inspectionId: inspection.id, userId: inspector.id, version: 2 }
+  const violation = { libraryItemId: libraryItem.id, status: 'out', severity: 'major', comment: 'Two drums are open.' }
+  await database.insert(editRecords).values([
+    { ...edit, itemId: randomUUID(), kind: 'start_inspection', payload: {}, outcome: 'applied' },
+    {
+      ...edit,
+      itemId: randomUUID(),
+      kind: 'save_violation',
+      payload: violation,
+      outcome: 'refused',
+      errorCode: 'edited_by_other_user'
+    }
+  ])
+  await signInToBackOffice(page, await insertUser(database, agency, { role: 'administrator', password: TEST_PASSWORD }))
+  await page.goto(`/admin/inspections/${inspection.id}`)
+  await capture(page, 'inspection-refused-edit')
 })
 
 test('a new agency', async ({ database, page }) => {

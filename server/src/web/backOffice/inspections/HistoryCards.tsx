@@ -62,7 +62,7 @@ export function AuditTrailCard({ detail, url }: { detail: InspectionDetail; url:
         actions={showsRefusedOnly && <a href={`?edits=all#${AUDIT_TRAIL_ID}`}>Show all edits</a>}
       >
         {editPage.rows.length === 0 ? (
-          <p class="secondary">No edits have reached the server.</p>
+          <p class="secondary">No edits are recorded.</p>
         ) : (
           <ol class="card-list">
             {editPage.rows.map(record => (

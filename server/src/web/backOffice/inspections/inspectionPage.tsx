@@ -1,4 +1,4 @@
-import { canReassign, computeScore, formatCount, formatFormulaResult, INSPECTION_PURPOSE_LABELS } from '@placard/core'
+import { canReassign, computeScore, formatCount, formatScore, INSPECTION_PURPOSE_LABELS } from '@placard/core'
 import type { JSX } from 'hono/jsx/jsx-runtime'
 import { ArrowLeftRight, CalendarDays } from 'lucide-static'
 import type { Dependencies } from '../../../dependencies'
@@ -54,10 +54,7 @@ function SummaryCard({
           ['Site', <a href={`/admin/sites/${inspection.siteId}`}>{row.siteAddress}</a>],
           ['Inspector', <InspectorName row={row} />],
           ['Scheduled for', <ScheduledDate inspection={inspection} today={today} />],
-          [
-            isSubmitted ? 'Score' : 'Score so far',
-            score === null ? null : <strong>{formatFormulaResult({ kind: 'value', value: score })}</strong>
-          ],
+          [isSubmitted ? 'Score' : 'Score so far', score === null ? null : <strong>{formatScore(score)}</strong>],
           ['Started', formatInstant(inspection.startedAt)],
           ['Completed', formatInstant(inspection.completedAt)],
           ['Submitted', formatInstant(inspection.submittedAt)],

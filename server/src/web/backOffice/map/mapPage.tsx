@@ -53,10 +53,27 @@ function BasemapCard({ agency, form }: { agency: Agency; form?: FormState }): JS
 
 async function AddressesCard({ context }: { context: BackOfficeContext }): Promise<JSX.Element> {
   const { database, agency } = context.var
-  const [addressPoint] = await database.select({ id: addressPoints.id }).from(addressPoints).where(eq(addressPoints.agencyId, agency.id)).limit(1)
+  const [addressPoint] = await database
+    .select({ id: addressPoints.id })
+    .from(addressPoints)
+    .where(eq(addressPoints.agencyId, agency.id))
+    .limit(1)
   return (
-    <Card title="Address points" actions={addressPoint ? <Badge tone="success" icon={Check}>Imported</Badge> : <Badge>None yet</Badge>}>
-      <p class="secondary">They give the app’s map its house numbers and address search, and place sites that have no coordinates.</p>
+    <Card
+      title="Address points"
+      actions={
+        addressPoint ? (
+          <Badge tone="success" icon={Check}>
+            Imported
+          </Badge>
+        ) : (
+          <Badge>None yet</Badge>
+        )
+      }
+    >
+      <p class="secondary">
+        They give the app’s map its house numbers and address search, and place sites that have no coordinates.
+      </p>
     </Card>
   )
 }

@@ -124,6 +124,10 @@ describe('back-office protection', () => {
     expect((await client.post('/admin/types/new', { name: 'x'.repeat(1_000_001) })).status).toBe(413)
   })
 
+  it('redirects /admin/ to the overview', async () => {
+    expect((await app.request('/admin/')).headers.get('Location')).toBe('/admin')
+  })
+
   it('answers 404 for an id that is not a UUID', async () => {
     const { client } = await setUpBackOffice(server)
     expect((await client.get('/admin/sites/42')).status).toBe(404)

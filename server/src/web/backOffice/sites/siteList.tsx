@@ -1,7 +1,7 @@
+import { formatSiteAddress } from '@placard/core'
 import { and, eq, isNull, type SQL, sql } from 'drizzle-orm'
 import { Building } from 'lucide-static'
 import { contacts, schedules, sites } from '../../../database/schema'
-import { formatSiteAddress } from '../../../modules/reports/formatSiteAddress'
 import { matchSiteText } from '../../../modules/sites/searchSites'
 import { createOptions, EmptyState, LinkButton, loadPage, RecordLink, SelectField } from '../../components'
 import type { BackOfficeContext } from '../context'

@@ -1,9 +1,8 @@
-import { computeSiteFormulaResults, formatFormulaResult, INSPECTION_PURPOSE_LABELS } from '@placard/core'
+import { computeSiteFormulaResults, formatScore, formatSiteAddress, INSPECTION_PURPOSE_LABELS } from '@placard/core'
 import { desc, eq } from 'drizzle-orm'
 import type { JSX } from 'hono/jsx/jsx-runtime'
 import { Pencil, Plus } from 'lucide-static'
 import { type Contact, inspections, schedules, type Site } from '../../../database/schema'
-import { formatSiteAddress } from '../../../modules/reports/formatSiteAddress'
 import {
   Card,
   DescriptionList,
@@ -108,8 +107,7 @@ function InspectionHistory({
           ...createProgressColumns(today),
           {
             header: 'Score',
-            renderCell: ({ inspection: { score } }) =>
-              score !== null && formatFormulaResult({ kind: 'value', value: score })
+            renderCell: ({ inspection: { score } }) => score !== null && formatScore(score)
           }
         ]}
       />
