@@ -1,5 +1,5 @@
 import Download from 'lucide-react-native/icons/download'
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { Button } from '@/components/Button'
@@ -13,13 +13,14 @@ import { formatBytes } from '@/utils/format'
 import { Notice } from './Notice'
 import { useBasemapDownload, useBasemapProgress, useBasemapUri } from './useBasemap'
 
+type Props = { dismissedOutcome: string | undefined; onDismiss: (outcome: string) => void }
+
 /** The street map's download: its progress, or what prevents it. */
-export function BasemapNotice(): ReactElement | null {
+export function BasemapNotice({ dismissedOutcome, onDismiss }: Props): ReactElement | null {
   const { outcome, byteCount, retry, allowCellular } = useBasemapDownload()
   const progress = useBasemapProgress()
   const hasBasemap = Boolean(useBasemapUri())
   const isOnline = useSyncStatus(status => status.isOnline)
-  const [dismissedOutcome, setDismissedOutcome] = useState<typeof outcome>()
   const size = formatBytes(byteCount)
 
   if (!isOnline) {
@@ -66,7 +67,7 @@ export function BasemapNotice(): ReactElement | null {
         </Text>
       </View>
       <Row isWrapping>
-        <Button label="Not now" variant="secondary" isCompact isExpanded onPress={() => setDismissedOutcome(outcome)} />
+        <Button label="Not now" variant="secondary" isCompact isExpanded onPress={() => onDismiss(outcome)} />
         <Button {...action} isCompact isExpanded />
       </Row>
     </Card>

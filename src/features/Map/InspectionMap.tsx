@@ -68,6 +68,7 @@ export function InspectionMap({
   const [viewport, setViewport] = useState<MapViewport>()
   const [switches, setSwitches] = useState<LayerSwitches>({ parcels: true, addressPoints: true })
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false)
+  const [dismissedBasemapOutcome, setDismissedBasemapOutcome] = useState<string>()
   const [query, setQuery] = useState('')
   const { parcels, addressPoints } = useAreaLayers(viewport, switches, sites)
   const { selection, highlight, select } = useMapSelection(inspectionPins, sites)
@@ -146,7 +147,9 @@ export function InspectionMap({
             <SearchResults query={query.trim()} sites={sites} onSelectSite={showSite} onSelectAddress={showAddress} />
           ) : (
             <>
-              {selection ? null : <BasemapNotice />}
+              {selection ? null : (
+                <BasemapNotice dismissedOutcome={dismissedBasemapOutcome} onDismiss={setDismissedBasemapOutcome} />
+              )}
               <LayerNotice parcelStatus={parcels.status} addressStatus={addressPoints.status} onRetry={retryLayers} />
               {selection ? null : <PinNotice inspections={inspections} hasFilter={activeFilterCount > 0} />}
             </>

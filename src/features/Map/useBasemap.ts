@@ -65,6 +65,9 @@ export function useBasemapDownload(): BasemapDownload {
         }
       : skipToken,
     enabled: isOnline,
+    // The notice mounts whenever a card closes, which must not restart a failed download.
+    refetchOnMount: false,
+    retryOnMount: false,
     staleTime: ({ state }) => (state.data === 'current' ? Infinity : 0),
     refetchInterval: ({ state }) => state.data !== 'current' && (state.error ? RETRY_INTERVAL_MS : RECHECK_INTERVAL_MS)
   })

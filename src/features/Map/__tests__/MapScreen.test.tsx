@@ -242,6 +242,16 @@ describe('MapScreen basemap', () => {
     expect(await screen.findByText('Downloading the street map · 50% of 62 MB')).toBeOnTheScreen()
   })
 
+  test('does not ask again after Not now when a card opens and closes', async () => {
+    await openMap({ settings }, { isOnline: true, isCellular: true })
+    fireEvent.press(await screen.findByRole('button', { name: 'Not now' }))
+
+    emitMapEvent('press', { kind: 'pin', id: SITE_ID })
+    emitMapEvent('press', { kind: 'background' })
+
+    expect(screen.queryByText(/Street map, 62 MB/)).toBeNull()
+  })
+
   test('asks before downloading a large basemap on cellular', async () => {
     await openMap({ settings }, { isOnline: true, isCellular: true })
 
