@@ -1,7 +1,5 @@
 import type { Inspection, Settings } from './records'
 
-export { formatSiteAddress } from '@placard/core'
-
 export function getTypeName({ inspectionTypes }: Settings, typeId: Inspection['typeId']): string {
   return inspectionTypes.find(type => type.id === typeId)?.name ?? 'Inspection'
 }

@@ -1,10 +1,10 @@
+import { formatSiteAddress } from '@placard/core'
 import Navigation from 'lucide-react-native/icons/navigation'
 import type { ReactElement } from 'react'
 
 import { Button } from '@/components/Button'
 import { IconButton } from '@/components/IconButton'
 import { showToast } from '@/components/Toast'
-import { formatSiteAddress } from '@/domain/entities/describeInspection'
 import { useServices } from '@/services'
 
 type Props = {
