@@ -84,9 +84,10 @@ export class ImportRow {
   getInteger(key: string, min: number, max: number): number | undefined {
     const text = this.getText(key)
     if (text === undefined) return undefined
-    // Three zeros after the separator could be thousands.
-    const value = /^\+?\d+([.,]0{1,2})?$/.test(text) ? Number.parseInt(text, 10) : Number.NaN
-    if (value >= min && value <= max) return value
+    // Three digits after the separator could be thousands.
+    const isNumber = /^\+?\d+([.,]\d{1,2})?(e\+?\d+)?$/i.test(text)
+    const value = isNumber ? Number(text.replace(',', '.')) : Number.NaN
+    if (Number.isInteger(value) && value >= min && value <= max) return value
     throw this.createError(key, `is not a whole number from ${min} to ${max}.`)
   }
 

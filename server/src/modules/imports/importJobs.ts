@@ -9,7 +9,7 @@ import { createFileError } from './importErrors'
 import { importFile } from './importFile'
 import type { ColumnMapping } from './importTypes'
 
-export const MAX_STORED_REJECTION_COUNT = 10_000
+const MAX_STORED_REJECTION_COUNT = 10_000
 
 /** A run whose server stopped is repeated once. The last attempt only records the failure. */
 const JOB_OPTIONS = { heartbeatSeconds: 60, expireInSeconds: 2 * 60 * 60, retryLimit: 2 }
@@ -57,7 +57,12 @@ async function importJobFile(dependencies: Dependencies, job: ImportJob): Promis
 
   const isDryRun = job.status === 'previewing'
   const { columns, mapping, ...result } = await importFile(database, {
-    ...{ agencyId, kind, fileName, filePath, isDryRun, mapping: job.mapping },
+    agencyId,
+    kind,
+    fileName,
+    filePath,
+    isDryRun,
+    mapping: job.mapping,
     onProgress: progress => updateJob(dependencies, job, { progress })
   })
   await updateJob(dependencies, job, {

@@ -7,9 +7,21 @@ import type { ImportRow } from './ImportRow'
 dayjs.extend(customParseFormat)
 
 const DATE_FORMATS = [
-  ...['YYYY-MM-DD', 'YYYY-M-D', 'YYYY/MM/DD', 'YYYY/M/D', 'YYYYMMDD'],
-  ...['M/D/YYYY', 'M/D/YY', 'M-D-YYYY', 'M-D-YY'],
-  ...['MMM D, YYYY', 'MMMM D, YYYY', 'D MMM YYYY', 'D MMMM YYYY', 'D-MMM-YYYY', 'D-MMM-YY']
+  'YYYY-MM-DD',
+  'YYYY-M-D',
+  'YYYY/MM/DD',
+  'YYYY/M/D',
+  'YYYYMMDD',
+  'M/D/YYYY',
+  'M/D/YY',
+  'M-D-YYYY',
+  'M-D-YY',
+  'MMM D, YYYY',
+  'MMMM D, YYYY',
+  'D MMM YYYY',
+  'D MMMM YYYY',
+  'D-MMM-YYYY',
+  'D-MMM-YY'
 ]
 const TIME_SUFFIX_PATTERN = /[T ]\d{1,2}:\d{2}.*$/
 const YEAR_LAST_PATTERN = /^(\d{1,2})[/-](\d{1,2})[/-]\d+$/

@@ -74,6 +74,14 @@ describe('the parcels import', () => {
     await expect(importZip({ 'readme.txt': strToU8('') })).rejects.toThrow('The ZIP file holds no shapefile (.shp).')
   })
 
+  it('fails on a ZIP file whose content differs from its checksum', async () => {
+    const archive = Buffer.from(zipSync(buildShapefile('1-2', createSquareRing([-120.5, 36.5], 0.001)), { level: 0 }))
+    archive.write('9-9', archive.indexOf('1-2'))
+    await expect(importContent(server, agency, 'parcels', archive, { fileName: 'lots.zip' })).rejects.toThrow(
+      'The ZIP file is damaged.'
+    )
+  })
+
   it('saves nothing from truncated GeoJSON', async () => {
     const features = Array.from({ length: 3000 }, (_, index) => createParcelFeature({ APN: index }))
     const content = JSON.stringify({ features }).slice(0, -30)

@@ -122,6 +122,13 @@ describe('linking during imports', () => {
     expect(await getLink()).toMatchObject({ apn: '001-20' })
   })
 
+  it('links by address when many sites are linked at once', async () => {
+    await importFeatures(server, agency, 'parcels', features)
+    const rows = Array.from({ length: 60 }, (_, index) => `Stall ${index},12 Mill St`)
+    await importContent(server, agency, 'sites', ['name,address', ...rows].join('\n'))
+    expect(await getLink()).toMatchObject({ apn: '001-10' })
+  })
+
   it('links a site again when its parcel number changes', async () => {
     await importFeatures(server, agency, 'parcels', features)
     await importContent(server, agency, 'sites', 'id,name,apn\n7,Mill Bakery,001-10')

@@ -4,8 +4,8 @@ import { open } from 'shapefile'
 import type { Entry } from 'yauzl'
 import { createFileError } from '../importErrors'
 import { createProjection, type LayerFeature, splitLayer } from './layers'
-import { convertParserErrors, measureStream, type Source } from './source'
-import { openZipArchive } from './zipArchive'
+import { convertParserErrors, type MeasuredStream, measureStream, type Source } from './source'
+import { openZipArchive, readZipEntry } from './zipArchive'
 
 const MAX_METADATA_BYTES = 100_000
 
@@ -40,25 +40,35 @@ function getEncodingLabel(codePage: string): string {
 export async function openShapefile(filePath: string): Promise<Source> {
   const { archive, entries } = await openZipArchive(filePath)
   const streams: Readable[] = []
-  const openEntry = async (entry: Entry) => {
-    const stream = await archive.openReadStreamPromise(entry)
-    streams.push(stream)
-    return measureStream(stream, entry.uncompressedSize)
+  let readError: unknown
+
+  // `shapefile` turns an error of its input stream into an unhandled rejection, so the stream ends early instead.
+  async function* readChunks(entry: Entry): AsyncIterable<Buffer> {
+    try {
+      yield* readZipEntry(archive, entry)
+    } catch (error) {
+      readError = error
+    }
   }
-  const readEntry = async (entry: Entry) => text((await openEntry(entry)).stream)
-  const close = () => {
+  function openEntry(entry: Entry): MeasuredStream {
+    const measuredStream = measureStream(readChunks(entry), entry.uncompressedSize)
+    streams.push(measuredStream.stream)
+    return measuredStream
+  }
+  function close(): void {
     for (const stream of streams) stream.destroy()
     archive.close()
   }
 
   try {
     const { shp, dbf, prj, cpg } = findShapefileEntries(entries)
-    const projection = prj && createProjection(await readEntry(prj))
-    const encoding = cpg && getEncodingLabel(await readEntry(cpg))
-    const shapes = await openEntry(shp)
-    const reader = await open(shapes.stream, (await openEntry(dbf)).stream, { encoding })
+    const projection = prj && createProjection(await text(readZipEntry(archive, prj)))
+    const encoding = cpg && getEncodingLabel(await text(readZipEntry(archive, cpg)))
+    const shapes = openEntry(shp)
+    const reader = await open(shapes.stream, openEntry(dbf).stream, { encoding })
     async function* readFeatures(): AsyncIterable<LayerFeature> {
       for (let next = await reader.read(); !next.done; next = await reader.read()) yield next.value
+      if (readError) throw readError
     }
     const layer = await splitLayer(convertParserErrors('a shapefile', readFeatures()))
     return { ...layer, projection, getReadFraction: shapes.getReadFraction, close }

@@ -74,8 +74,10 @@ export async function* convertParserErrors<Item>(formatName: string, items: Asyn
   }
 }
 
+export type MeasuredStream = { stream: Readable; getReadFraction: () => number }
+
 /** Passes `input` through, and measures how much of its `byteCount` has been read. */
-export function measureStream(input: Readable, byteCount: number): { stream: Readable; getReadFraction: () => number } {
+export function measureStream(input: AsyncIterable<Buffer>, byteCount: number): MeasuredStream {
   let readByteCount = 0
   async function* countBytes() {
     for await (const chunk of input) {
