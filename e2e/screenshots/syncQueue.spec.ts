@@ -31,6 +31,7 @@ test('the Sync Queue', async ({ backend, database, scenario, phone }) => {
   await page.getByRole('button', { name: 'Close' }).click()
 
   await page.getByRole('button', { name: 'Discard', exact: true }).click()
+  await expect(page.getByRole('button', { name: 'Keep' })).toBeVisible()
   await captureAppScreen(page, 'sync-discard')
   await page.getByRole('button', { name: 'Keep' }).click()
 
