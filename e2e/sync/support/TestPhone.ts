@@ -10,6 +10,7 @@ import type { UserSession } from '@/stores/openUserSession'
 import { createSessionStore, type SessionState } from '@/stores/sessionStore'
 import type { SyncActions } from '@/stores/syncStore'
 
+import type { Dependencies } from '../../../server/src/dependencies'
 import { issueAuthorizationCode } from '../../../server/src/modules/auth/authorizationCodes'
 import type { TestServer } from '../../../server/test/testServer'
 import { startFaultyProxy, type Exchange, type Fault, type FaultyProxy } from './startFaultyProxy'
@@ -111,7 +112,7 @@ export class TestPhone {
 }
 
 /** Stands in for the user entering their password. The code exchange and its PKCE check are real. */
-function createAuthBrowser(server: TestServer, userId: string): AuthBrowser {
+export function createAuthBrowser(server: Dependencies, userId: string): AuthBrowser {
   const redirectUri = 'placard://sign-in'
 
   return {
