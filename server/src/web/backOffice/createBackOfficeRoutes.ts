@@ -14,6 +14,7 @@ import { createMapRoutes } from './map/mapRoutes'
 import { createNotificationRoutes } from './notifications/notificationRoutes'
 import { renderOverview } from './overview/overviewPage'
 import { createPersonRoutes } from './people/personRoutes'
+import { UPLOAD_PATHS } from './receiveUpload'
 import { createReportRoutes } from './reports/reportRoutes'
 import { createScheduleRoutes } from './schedules/scheduleRoutes'
 import { requireAdministrator } from './session/requireAdministrator'
@@ -22,9 +23,6 @@ import { settingsRoutes } from './settings/settingsRoutes'
 import { siteRoutes } from './sites/siteRoutes'
 import { typeRoutes } from './types/typeRoutes'
 import { createViolationRoutes } from './violations/violationRoutes'
-
-/** These stream their body through `receiveUpload`, which has its own size limit. */
-const UPLOAD_PATHS = ['/admin/map/basemap', '/admin/import']
 
 /** Mount at `/admin`. */
 export function createBackOfficeRoutes(dependencies: Dependencies): Hono<BackOfficeEnv> {

@@ -42,7 +42,7 @@ describe('receiveUpload', () => {
   it('refuses a body that ends early and keeps none of it', async () => {
     const body = '--b\r\nContent-Disposition: form-data; name="file"; filename="sites.csv"\r\n\r\nname,address'
     expect(await postUpload({ body, headers: { 'Content-Type': 'multipart/form-data; boundary=b' } })).toEqual({
-      result: 'Unexpected end of form',
+      result: 'invalid_request',
       fileCount: 0
     })
   })

@@ -10,6 +10,9 @@ import { type MediaStore, TEMPORARY_KEY_PREFIX } from '../../mediaStore'
 const MAX_FIELD_COUNT = 20
 const MAX_FIELD_BYTES = 10_000
 
+/** These stream their body through `receiveUpload`, which has its own size limit. */
+export const UPLOAD_PATHS = ['/admin/map/basemap', '/admin/import']
+
 /** `key` is a temporary MediaStore key, whose file is deleted after a day unless the caller removes it first. */
 export type UploadedFile = { key: string; fileName: string }
 
@@ -28,7 +31,7 @@ export async function receiveUpload(
 ): Promise<Upload> {
   const { body, headers } = context.req.raw
   const contentType = headers.get('Content-Type') ?? ''
-  if (!body || !/^multipart\/form-data;.*boundary=/.test(contentType)) {
+  if (!body || !/^multipart\/form-data; ?boundary=([\w'+.-]+|"[^"\\]+")$/.test(contentType)) {
     throw new ApiError('invalid_request', 'Content-Type must be multipart/form-data with a boundary')
   }
   if (Number(headers.get('Content-Length')) > maxBytes + MAX_FIELD_COUNT * MAX_FIELD_BYTES)
@@ -61,7 +64,9 @@ export async function receiveUpload(
   } catch (error) {
     await Promise.allSettled([pendingWrite])
     await mediaStore.remove(key)
-    throw error
+    // Only a file system error is the server's. The others come from a malformed or interrupted body.
+    if (error instanceof ApiError || (error instanceof Error && 'syscall' in error)) throw error
+    throw new ApiError('invalid_request', 'The multipart body is malformed or incomplete')
   }
   if (!upload.file) await mediaStore.remove(key)
   return upload

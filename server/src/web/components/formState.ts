@@ -1,5 +1,6 @@
 import type { Context } from 'hono'
 import type { z } from 'zod'
+import { ApiError } from '../../errors'
 
 export type FormValue = string | number | boolean | string[] | null | undefined
 
@@ -18,8 +19,12 @@ export function parseFormValues<Data>(values: FormState['values'], schema: z.Zod
 
 /** Reads the posted text fields. A field whose name ends in `[]` becomes an array, under the name without brackets. */
 export async function readFormValues(context: Context): Promise<FormState['values']> {
+  const body = await context.req.parseBody().catch((error: Error) => {
+    if (!(error instanceof TypeError)) throw error
+    throw new ApiError('invalid_request', 'The form body is malformed or incomplete')
+  })
   const values: FormState['values'] = {}
-  for (const [name, value] of Object.entries(await context.req.parseBody())) {
+  for (const [name, value] of Object.entries(body)) {
     const texts = [value]
       .flat()
       .filter(entry => typeof entry === 'string')

@@ -82,6 +82,16 @@ describe('sending proof of correction', () => {
     expect(await listProofs(database, [violation.id])).toEqual([])
   })
 
+  it('answers 400 to a multipart body that ends early', async () => {
+    const { proofPath } = await insertSubmittedScenario(server.database)
+    const response = await server.app.request(proofPath, {
+      method: 'POST',
+      headers: { 'Content-Type': 'multipart/form-data; boundary=b' },
+      body: '--b\r\nContent-Disposition: form-data; name="statement"\r\n\r\nWe closed'
+    })
+    expect(response.status).toBe(400)
+  })
+
   it('answers 413 to a request over 41 MB', async () => {
     const { proofPath } = await insertSubmittedScenario(database)
 

@@ -1,4 +1,5 @@
 import type { Context } from 'hono'
+import type { Child } from 'hono/jsx'
 import type { JSX } from 'hono/jsx/jsx-runtime'
 import { z } from 'zod'
 import type { User } from '../../database/schema'
@@ -34,19 +35,22 @@ export async function attemptSignIn(dependencies: Dependencies, context: Context
   }
 }
 
-export function SignInPage({
-  description,
-  form,
-  message
-}: {
+type SignInPageProps = {
   description: string
   form?: FormState
   message?: string
-}): JSX.Element {
+  /** Defaults to the current URL. */
+  action?: string
+  /** Hidden fields to post with the credentials. */
+  children?: Child
+}
+
+export function SignInPage({ description, form, message, action, children }: SignInPageProps): JSX.Element {
   return (
     <CardPage title="Sign in" description={description}>
       {message && <Notice tone="danger">{message}</Notice>}
-      <Form state={form}>
+      <Form state={form} action={action}>
+        {children}
         <TextField name="email" label="Email" type="email" autocomplete="username" />
         <TextField name="password" label="Password" type="password" autocomplete="current-password" />
         <Button variant="primary">Sign in</Button>

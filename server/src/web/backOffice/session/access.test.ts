@@ -5,7 +5,7 @@ import { insertAgency, insertFieldDefinition, insertScenario, insertUser } from 
 import { insertParcels } from '../../../../test/geoFactories'
 import { insertSchedule } from '../../../../test/scheduleFactories'
 import { setUpTestServer } from '../../../../test/setUpTestServer'
-import { type User, users } from '../../../database/schema'
+import { inspectionTypes, type User, users } from '../../../database/schema'
 
 const PASSWORD = 'correct-horse-battery'
 
@@ -96,6 +96,39 @@ describe('back-office session', () => {
     const cookie = await signInForCookie(administrator)
     await database.update(users).set(changes).where(eq(users.id, administrator.id))
     expect(await getOverviewStatus(cookie)).toBe(303)
+  })
+})
+
+describe('a form posted without a session', () => {
+  function postForm(path: string, fields: Record<string, string>, cookie = '') {
+    const headers = { Origin: server.config.publicUrl, Cookie: cookie }
+    return app.request(path, { method: 'POST', headers, body: encodeForm(fields) })
+  }
+
+  /** Posts the page's form as a browser does: its hidden fields, and `typedFields`. */
+  async function submitPageForm(page: Response, typedFields: Record<string, string> = {}) {
+    const html = (await page.text()).replaceAll('&amp;', '&')
+    const hiddenFields = [...html.matchAll(/type="hidden" name="([^"]+)" value="([^"]*)"/g)].map(match =>
+      match.slice(1)
+    )
+    const cookie = page.headers.get('Set-Cookie')?.split(';')[0]
+    return postForm(/action="([^"]+)"/.exec(html)![1]!, { ...Object.fromEntries(hiddenFields), ...typedFields }, cookie)
+  }
+
+  it('is saved once the administrator has signed in and continued', async () => {
+    const { agencyId, email } = await insertAccount('administrator')
+    const signInPage = await postForm('/admin/types/new', { name: 'Pools & spas', icon: 'pool' })
+    await submitPageForm(await submitPageForm(signInPage, { email, password: PASSWORD }))
+    expect(await database.select().from(inspectionTypes).where(eq(inspectionTypes.agencyId, agencyId))).toMatchObject([
+      { name: 'Pools & spas', icon: 'pool' }
+    ])
+  })
+
+  it('is kept after a wrong password', async () => {
+    const { email } = await insertAccount('administrator')
+    const signInPage = await postForm('/admin/types/new', { name: 'Pools' })
+    const response = await submitPageForm(signInPage, { email, password: 'incorrect-password' })
+    expect(await response.text()).toContain('name="pendingBody" value="name=Pools"')
   })
 })
 

@@ -2,17 +2,13 @@ import { getCalendarDate } from '@placard/core'
 import type { MiddlewareHandler } from 'hono'
 import type { Dependencies } from '../../../dependencies'
 import type { BackOfficeEnv } from '../context'
+import { requestSignIn } from './sessionRoutes'
 import { findWebSession } from './webSessions'
 
 export function requireAdministrator(dependencies: Dependencies): MiddlewareHandler<BackOfficeEnv> {
   return async (context, next) => {
     const session = await findWebSession(dependencies, context)
-    if (!session) {
-      const { pathname, search } = new URL(context.req.url)
-      const query =
-        context.req.method === 'GET' && pathname !== '/admin' ? `?next=${encodeURIComponent(pathname + search)}` : ''
-      return context.redirect(`/admin/sign-in${query}`, 303)
-    }
+    if (!session) return requestSignIn(context)
     context.set('database', dependencies.database)
     context.set('user', session.user)
     context.set('agency', session.agency)
