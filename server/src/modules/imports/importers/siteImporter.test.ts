@@ -55,6 +55,16 @@ describe('the sites import', () => {
     ])
   })
 
+  it.each([
+    ['900 Levee Rd', null],
+    ['12 Mill Street, Suite 4', 38.5],
+    ['12 Mill', 38.5]
+  ])('with the new address %s and no coordinates leaves the latitude %s', async (address, expectedLatitude) => {
+    await importSites(FULL_CSV)
+    await importSites(`facility id,address\n7,"${address}"`)
+    expect(await listSites()).toMatchObject([{ site: { lat: expectedLatitude } }])
+  })
+
   it('collapses the rows of one site, and takes each value from the rows that have it', async () => {
     await importSites('id,name,city\n7,Mill Bakery,\n7,Mill Bakery,Alder Falls')
     expect(await listSites()).toMatchObject([{ site: { city: 'Alder Falls' } }])

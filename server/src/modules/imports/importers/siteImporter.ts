@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { eq, sql } from 'drizzle-orm'
 import { type Contact, contacts, parcelLinkHints, type Site, sites } from '../../../database/schema'
+import { isAnyOf } from '../../../database/sqlHelpers'
 import { RowError } from '../importErrors'
 import type { RecordCounts } from '../importTypes'
 import { getStreetAddress } from '../linking/getStreetAddress'
@@ -12,7 +13,12 @@ import { parseSiteRow, SITE_FIELDS, type SiteValues } from './siteRows'
 
 type StoredSite = { site: Site; contact: Contact | null; apn: string | null; isContactShared: boolean }
 
-type SiteWrite = { site: typeof sites.$inferInsert & { id: string }; contact?: Contact; apn?: string }
+type SiteWrite = {
+  site: typeof sites.$inferInsert & { id: string }
+  contact?: Contact
+  apn?: string
+  hasMoved: boolean
+}
 
 /** Groups the file's rows by the id of the site that they describe, which may be a new one. */
 async function readSiteGroups(context: ImportContext): Promise<Map<string, RowGroup<SiteValues>>> {
@@ -60,7 +66,13 @@ function planContact(site: SiteWrite['site'], values: SiteValues, stored?: Store
   return { ...contact, ...changes, id, name: changes.name ?? (contact.name || site.name) }
 }
 
-/** Undefined when the file changes nothing. */
+/** An address that only adds or omits its last words, as "12 Mill" and "12 Mill St" do, is the same address. */
+function isDifferentStreetAddress(storedAddress: string, address: string): boolean {
+  const [storedWords = '', words = ''] = [storedAddress, address].map(text => `${getStreetAddress(text)} `.trimStart())
+  return !storedWords.startsWith(words) && !words.startsWith(storedWords)
+}
+
+/** Undefined when the file changes nothing. A site that moved loses the parcel and coordinates of its previous address. */
 function planSite(baseSite: SiteWrite['site'], values: SiteValues, stored?: StoredSite): SiteWrite | undefined {
   const { coordinates, apn, ownerName: _name, ownerEmail: _email, ownerPhone: _phone, ...columns } = values
   const changes = findChanges(baseSite, { ...columns, ...coordinates })
@@ -69,8 +81,10 @@ function planSite(baseSite: SiteWrite['site'], values: SiteValues, stored?: Stor
   if (stored && !changes && !contact && !changedApn) return undefined
 
   const site = { ...baseSite, ...changes, ownerContactId: contact?.id ?? baseSite.ownerContactId }
-  const hasMoved = getStreetAddress(site.address) !== getStreetAddress(baseSite.address)
-  return { site: hasMoved || changedApn ? { ...site, parcelId: null } : site, contact, apn: changedApn }
+  const hasMoved = isDifferentStreetAddress(baseSite.address, site.address)
+  if (hasMoved && !coordinates)
+    return { site: { ...site, parcelId: null, lat: null, lon: null }, contact, apn, hasMoved }
+  return { site: hasMoved || changedApn ? { ...site, parcelId: null } : site, contact, apn, hasMoved }
 }
 
 async function saveSites({ transaction, agencyId }: ImportContext, writes: SiteWrite[]): Promise<void> {
@@ -84,6 +98,8 @@ async function saveSites({ transaction, agencyId }: ImportContext, writes: SiteW
     sites,
     writes.map(write => write.site)
   )
+  const movedSiteIds = writes.filter(write => write.hasMoved).map(write => write.site.id)
+  await transaction.delete(parcelLinkHints).where(isAnyOf(parcelLinkHints.siteId, movedSiteIds))
   const siteIds = writes.map(write => write.site.id)
   const apns = writes.map(write => write.apn ?? null)
   await transaction.execute(sql`
@@ -108,6 +124,11 @@ async function importSites(context: ImportContext): Promise<RecordCounts> {
     }
     const write = planSite(stored?.site ?? { id, agencyId: context.agencyId, name, address: '' }, group.values, stored)
     if (write) writes.push(write)
+    if (write?.hasMoved && !group.values.coordinates) {
+      context.addNote(
+        'Sites with a new address and no new coordinates are placed again, from your parcels and addresses.'
+      )
+    }
     if (!stored) counts.createdCount += 1
     else if (write) counts.updatedCount += 1
     else counts.unchangedCount += 1

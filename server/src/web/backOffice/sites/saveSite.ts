@@ -1,7 +1,7 @@
 import type { FieldValue } from '@placard/core'
 import { and, eq, ne } from 'drizzle-orm'
 import type { Database, Transaction } from '../../../database/connection'
-import { type Contact, contacts, fieldValues, type Site, sites } from '../../../database/schema'
+import { type Contact, contacts, fieldValues, parcelLinkHints, type Site, sites } from '../../../database/schema'
 import { getFirstRow } from '../../../database/sqlHelpers'
 import { linkSitesToParcels } from '../../../modules/imports/linking/linkSitesToParcels'
 import type { SiteRecord } from './siteRecord'
@@ -55,6 +55,10 @@ export function saveSite(database: Database, input: SiteInput, record: SiteRecor
         .insert(fieldValues)
         .values({ defId, recordId: siteId, siteId, value })
         .onConflictDoUpdate({ target: [fieldValues.defId, fieldValues.recordId], set: { value } })
+    }
+    // The parcel number from an earlier import would otherwise restore the parcel that was just cleared.
+    if (record?.site.parcelId && !input.site.parcelId) {
+      await transaction.delete(parcelLinkHints).where(eq(parcelLinkHints.siteId, siteId))
     }
     await linkSitesToParcels(transaction, input.site.agencyId, [siteId])
     return siteId

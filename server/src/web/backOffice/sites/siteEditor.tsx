@@ -2,12 +2,21 @@ import { getFieldDefinitions } from '@placard/core'
 import { and, eq } from 'drizzle-orm'
 import { parcels } from '../../../database/schema'
 import { isUniqueViolation } from '../../../database/sqlHelpers'
-import { addFormError, CheckboxField, type FormState, parseForm, parseFormValues, TextField } from '../../components'
+import {
+  addFormError,
+  CheckboxField,
+  ChoiceField,
+  type FormState,
+  parseForm,
+  parseFormValues,
+  TextField
+} from '../../components'
 import type { BackOfficeContext } from '../context'
 import { createEditorRoutes, EditorForm, getFormStatus } from '../editors'
 import { listFieldDefinitions } from '../fields/fieldDefinitions'
 import { redirectWithNotice, renderPage } from '../renderPage'
 import { saveSite } from './saveSite'
+import { findOutdatedLocation } from './siteLocation'
 import { listSiteValues, querySiteRecord, type SiteRecord } from './siteRecord'
 import { siteSchema } from './siteSchema'
 import {
@@ -17,6 +26,11 @@ import {
   type SiteField,
   SiteValueField
 } from './siteValueFields'
+
+const MOVE_OPTIONS = [
+  { value: 'yes', label: 'Yes, it moved', hint: 'Its parcel and coordinates are found from the new address.' },
+  { value: 'no', label: 'No, I corrected the address', hint: 'Its parcel and coordinates stay as they are.' }
+]
 
 async function loadSiteFields(context: BackOfficeContext, record: SiteRecord | undefined): Promise<SiteField[]> {
   const definitions = await listFieldDefinitions(context)
@@ -64,6 +78,9 @@ async function renderForm(context: BackOfficeContext, record?: SiteRecord, form?
       </div>
       <h2>Location</h2>
       <TextField name="address" label="Street address" />
+      {Boolean(form?.errors?.hasMoved ?? form?.values.hasMoved) && (
+        <ChoiceField name="hasMoved" label="Has the site moved?" options={MOVE_OPTIONS} />
+      )}
       <div class="columns">
         <TextField name="city" label="City" isOptional />
         <TextField name="state" label="State" isOptional />
@@ -127,7 +144,20 @@ async function saveForm(context: BackOfficeContext, record?: SiteRecord): Promis
   if (!data || !valuesByName)
     return renderForm(context, record, { values: form.values, errors: { ...form.errors, ...valuesForm.errors } })
 
-  const { apn, contactName, contactEmail, contactPhone, ...columns } = data
+  // Only the administrator can tell a move from a corrected address, and typed coordinates cannot be found again.
+  const outdatedLocation = record && findOutdatedLocation(data, record)
+  if (outdatedLocation && !form.values.hasMoved) {
+    return renderForm(
+      context,
+      record,
+      addFormError(form, 'hasMoved', 'The address changed. Say whether the site moved.')
+    )
+  }
+
+  const { apn, contactName, contactEmail, contactPhone, ...columns } = {
+    ...data,
+    ...(form.values.hasMoved === 'yes' && outdatedLocation)
+  }
   const parcelId = apn === null ? null : await findParcelId(context, apn)
   if (parcelId === undefined)
     return renderForm(context, record, addFormError(form, 'apn', `No parcel has the number ${apn}.`))

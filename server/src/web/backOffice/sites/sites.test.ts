@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm'
 import { describe, expect, it } from 'vitest'
 import { readFormErrors, setUpBackOffice } from '../../../../test/backOfficeClient'
+import { importContent } from '../../../../test/importFixtures'
 import { setUpTestServer } from '../../../../test/setUpTestServer'
 import { insertFieldDefinition, insertSite } from '../../../../test/factories'
 import { insertParcels } from '../../../../test/geoFactories'
@@ -82,6 +83,38 @@ describe('site form', () => {
     expect(await readFormErrors(await client.post('/admin/sites/new', { ...SITE_FIELDS, facilityId: 'FA-1' }))).toEqual(
       { facilityId: 'Another site already has the facility ID FA-1.' }
     )
+  })
+})
+
+describe('a changed street address', () => {
+  /** An imported site on parcel 1, whose form is posted with the address of parcel 2 and nothing else changed. */
+  async function postNewAddress(fields: Record<string, string>) {
+    const { agency, client } = await setUpBackOffice(server)
+    const [oldParcel, newParcel] = await insertParcels(database, agency, [
+      { apn: '1', address: '9 Levee Rd' },
+      { apn: '2', address: '12 Mill St', lon: -121.6 }
+    ])
+    await importContent(server, agency, 'sites', 'name,address,apn,lat,lon\nCourthouse Café,9 Levee Rd,1,38.5,-121.5')
+    const site = await database.query.sites.findFirst({ where: eq(sites.parcelId, oldParcel!.id) })
+    const location = { apn: '1', lat: '38.5', lon: '-121.5' }
+    const response = await client.post(`/admin/sites/${site!.id}/edit`, { ...SITE_FIELDS, ...location, ...fields })
+    const savedSite = await database.query.sites.findFirst({ where: eq(sites.id, site!.id) })
+    return { response, savedSite, oldParcelId: oldParcel!.id, newParcelId: newParcel!.id }
+  }
+
+  it('asks whether the site moved', async () => {
+    const { response } = await postNewAddress({})
+    expect(await readFormErrors(response)).toEqual({ hasMoved: 'The address changed. Say whether the site moved.' })
+  })
+
+  it('takes the parcel and coordinates of the new address when the site moved', async () => {
+    const { savedSite, newParcelId } = await postNewAddress({ hasMoved: 'yes' })
+    expect(savedSite).toMatchObject({ parcelId: newParcelId, lon: expect.closeTo(-121.6) })
+  })
+
+  it('keeps the parcel and coordinates when the address was corrected', async () => {
+    const { savedSite, oldParcelId } = await postNewAddress({ hasMoved: 'no' })
+    expect(savedSite).toMatchObject({ address: '12 Mill St', parcelId: oldParcelId, lon: -121.5 })
   })
 })
 
