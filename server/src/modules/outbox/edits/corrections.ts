@@ -1,6 +1,8 @@
+import { getCalendarDate } from '@placard/core'
 import { and, eq } from 'drizzle-orm'
 import { corrections, inspections, violations } from '../../../database/schema'
 import { ApiError } from '../../../errors'
+import { getAgency } from '../../agencies/agencies'
 import type { EditContext } from '../editContext'
 import type { OutboxPayload } from '../schemas'
 import { removeOutdatedSignature } from './signatures'
@@ -10,7 +12,7 @@ export async function saveCorrection(
   context: EditContext,
   { violationId, correctedOn }: OutboxPayload<'save_correction'>
 ): Promise<void> {
-  const { transaction, user, inspection } = context
+  const { dependencies, transaction, user, inspection } = context
   const [violation] = await transaction
     .select({ id: violations.id })
     .from(violations)
@@ -29,7 +31,9 @@ export async function saveCorrection(
       `violationId ${violationId} is not Out on a submitted inspection of this site`
     )
 
-  const values = { correctedOn, authorId: user.id }
+  // A phone's clock can run ahead, and a return to compliance must not be dated in the future.
+  const today = getCalendarDate(dependencies.clock.now(), (await getAgency(transaction, inspection.agencyId)).timeZone)
+  const values = { correctedOn: correctedOn < today ? correctedOn : today, authorId: user.id }
   await transaction
     .insert(corrections)
     .values({ ...values, inspectionId: inspection.id, violationId })

@@ -1,5 +1,5 @@
-import { and, eq } from 'drizzle-orm'
-import { inspectionTypes, sites } from '../../../database/schema'
+import { and, eq, ne } from 'drizzle-orm'
+import { assignments, inspectionTypes, sites } from '../../../database/schema'
 import type { Dependencies } from '../../../dependencies'
 import { ApiError } from '../../../errors'
 import type { AppUser } from '../../auth/appUser'
@@ -16,6 +16,9 @@ export function createUnscheduledInspection(
 ): Promise<number> {
   const { siteId, typeId, assignmentId } = item.payload
   return database.transaction(async transaction => {
+    const earlierVersion = await findAppliedVersion(transaction, item.id, user.id)
+    if (earlierVersion !== undefined) return earlierVersion
+
     if (!(await transaction.$count(sites, and(eq(sites.id, siteId), eq(sites.agencyId, user.agencyId))))) {
       throw new ApiError('unknown_reference', `siteId ${siteId} is not a site of this agency`)
     }
@@ -28,6 +31,11 @@ export function createUnscheduledInspection(
       throw new ApiError('unknown_reference', `typeId ${typeId} is not an inspection type of this agency`)
     }
 
+    const isOtherAssignment = and(eq(assignments.id, assignmentId), ne(assignments.inspectionId, item.inspectionId))
+    if (await transaction.$count(assignments, isOtherAssignment)) {
+      throw new ApiError('already_exists', `assignmentId ${assignmentId} belongs to another inspection`)
+    }
+
     const [inspection] = await createInspections(
       transaction,
       [{ ...item.payload, id: item.inspectionId, agencyId: user.agencyId, assignedUserId: user.id }],
@@ -38,6 +46,7 @@ export function createUnscheduledInspection(
       return inspection.version
     }
 
+    // The insert waited for a concurrent request, which may have carried this same item.
     const appliedVersion = await findAppliedVersion(transaction, item.id, user.id)
     if (appliedVersion === undefined) throw createForbiddenError(item.inspectionId)
     return appliedVersion

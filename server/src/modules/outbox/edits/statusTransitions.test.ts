@@ -147,6 +147,15 @@ describe('create_inspection', () => {
     )
   })
 
+  test("is refused with another inspection's assignmentId", async () => {
+    const { client, site, inspectionType, assignmentId } = await startEditScenario(server)
+    const item = buildCreation(site.id, inspectionType.id)
+
+    const response = await client.post('/outbox', { ...item, payload: { ...item.payload, assignmentId } })
+
+    expect(await response.json()).toMatchObject({ code: 'already_exists' })
+  })
+
   test("is refused at another agency's site", async () => {
     const { client, inspectionType } = await startEditScenario(server)
     const { site } = await startEditScenario(server)

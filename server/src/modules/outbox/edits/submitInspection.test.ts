@@ -126,6 +126,17 @@ describe('earlier violations', () => {
     expect([await reloadViolation(older.id), await reloadViolation(newer.id)]).toMatchObject([expected, expected])
   })
 
+  test("a correction dated in the future takes the agency's current date", async () => {
+    server.setTime(new Date('2027-01-05T03:00:00Z'))
+    const { client, inspection, insertEarlierViolation, submitInspection } = await startCompletedScenario()
+    const violation = await insertEarlierViolation('2026-03-04')
+    await client.sendEdit(inspection, 'save_correction', { violationId: violation.id, correctedOn: '2028-01-04' })
+
+    await submitInspection()
+
+    expect(await reloadViolation(violation.id)).toMatchObject({ correctedOn: '2027-01-04' })
+  })
+
   test('citing the item again as corrected on site closes the earlier violation', async () => {
     const { client, inspection, libraryItem, insertEarlierViolation, submitInspection } = await startCompletedScenario()
     const violation = await insertEarlierViolation('2026-03-04')
