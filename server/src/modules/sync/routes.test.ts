@@ -1,28 +1,43 @@
 import { eq, sql } from 'drizzle-orm'
-import { describe, expect, test, vi } from 'vitest'
+import { describe, expect, test } from 'vitest'
 import type { ApiClient } from '../../../test/apiClient'
 import { buildNote, startEditScenario } from '../../../test/editScenario'
-import { describeSubmission, insertFieldDefinition, insertInspection, insertViolation } from '../../../test/factories'
+import {
+  describeSubmission,
+  insertAgency,
+  insertFieldDefinition,
+  insertInspection,
+  insertViolation
+} from '../../../test/factories'
 import { setUpTestServer } from '../../../test/setUpTestServer'
 import { contacts, libraryItems, notes, parcels, sites } from '../../database/schema'
 import { createInspections } from '../inspections/createInspections'
+import { type Cursor, encodeCursor } from './cursor'
 
 const server = await setUpTestServer()
 
-/** A transaction that is open anywhere in the PostgreSQL cluster holds the cursor back, and rows are then sent again. */
-function waitForSettledCursor(client: ApiClient) {
-  return vi.waitFor(
-    async () => {
-      const page = await client.downloadPage((await client.downloadPage()).cursor)
-      expect(page).toMatchObject({ inspections: [], settings: null, libraryItems: null })
-      return page.cursor
-    },
-    { timeout: 25_000 }
+function readCursor(text: string): Cursor {
+  return JSON.parse(Buffer.from(text, 'base64url').toString())
+}
+
+async function readSnapshotBounds() {
+  const { rows } = await server.database.execute<{ xmin: string; xmax: string }>(
+    sql`select pg_snapshot_xmin(snapshot)::text as xmin, pg_snapshot_xmax(snapshot)::text as xmax from pg_current_snapshot() as snapshot`
   )
+  return rows[0]!
+}
+
+/**
+ * Returns the cursor that a full download gives on an idle cluster. A transaction that another test file holds open
+ * keeps the real one behind this test's setup, whose rows would then be sent again.
+ */
+async function getIdleCursor(client: ApiClient) {
+  const cursor = readCursor((await client.downloadPage()).cursor)
+  return encodeCursor({ ...cursor, sinceXid: (await readSnapshotBounds()).xmax })
 }
 
 describe('the scope', () => {
-  test("leaves out a colleague's inspection", async () => {
+  test("omits a colleague's inspection", async () => {
     const { addColleague } = await startEditScenario(server)
 
     expect(await (await addColleague()).client.downloadPage()).toMatchObject({
@@ -65,15 +80,38 @@ describe('a download since a cursor', () => {
   test('with no change is under 1 KB', async () => {
     const { client } = await startEditScenario(server)
 
-    const response = await client.get(`/sync?since=${await waitForSettledCursor(client)}`)
+    const response = await client.get(`/sync?since=${await getIdleCursor(client)}`)
 
     expect((await response.text()).length).toBeLessThan(1000)
+  })
+
+  test('advances the cursor to the oldest open transaction', async () => {
+    const { client } = await startEditScenario(server)
+    const cursor = encodeCursor({ ...readCursor((await client.downloadPage()).cursor), sinceXid: '3' })
+    const { xmin } = await readSnapshotBounds()
+
+    const page = await client.downloadPage(cursor)
+
+    expect(Number(readCursor(page.cursor).sinceXid)).toBeGreaterThanOrEqual(Number(xmin))
+  })
+
+  test('has a change that was uncommitted during the previous download', async () => {
+    const { client, contact } = await startEditScenario(server)
+
+    const { cursor } = await server.database.transaction(async transaction => {
+      await transaction.update(contacts).set({ phone: '555-0100' }).where(eq(contacts.id, contact.id))
+      // A later transaction commits first.
+      await insertAgency(server.database)
+      return client.downloadPage()
+    })
+
+    expect((await client.downloadPage(cursor)).sites).toMatchObject([{ ownerContact: { phone: '555-0100' } }])
   })
 
   test('has an inspection whose note was deleted directly in the database', async () => {
     const { client, inspection } = await startEditScenario(server)
     await client.sendEdit(inspection, 'save_note', buildNote())
-    const cursor = await waitForSettledCursor(client)
+    const cursor = await getIdleCursor(client)
 
     await server.database.delete(notes).where(eq(notes.inspectionId, inspection.id))
 
@@ -82,7 +120,7 @@ describe('a download since a cursor', () => {
 
   test('has a site whose contact changed', async () => {
     const { client, contact } = await startEditScenario(server)
-    const cursor = await waitForSettledCursor(client)
+    const cursor = await getIdleCursor(client)
 
     await server.database.update(contacts).set({ phone: '555-0100' }).where(eq(contacts.id, contact.id))
 
@@ -92,7 +130,7 @@ describe('a download since a cursor', () => {
   test("has a site whose history gained a colleague's inspection", async () => {
     const { client, agency, references, addColleague } = await startEditScenario(server)
     const { user } = await addColleague({ displayName: 'Linh Tran' })
-    const cursor = await waitForSettledCursor(client)
+    const cursor = await getIdleCursor(client)
 
     await insertInspection(server.database, agency, {
       ...references,
@@ -105,7 +143,7 @@ describe('a download since a cursor', () => {
 
   test('has the library when an item was deleted', async () => {
     const { client, libraryItem } = await startEditScenario(server)
-    const cursor = await waitForSettledCursor(client)
+    const cursor = await getIdleCursor(client)
 
     await server.database.delete(libraryItems).where(eq(libraryItems.id, libraryItem.id))
 
@@ -114,7 +152,7 @@ describe('a download since a cursor', () => {
 
   test('has the settings when a field was defined', async () => {
     const { client, agency } = await startEditScenario(server)
-    const cursor = await waitForSettledCursor(client)
+    const cursor = await getIdleCursor(client)
 
     await insertFieldDefinition(server.database, agency, { key: 'drums' })
 
@@ -129,7 +167,7 @@ describe('a download since a cursor', () => {
       .values({ agencyId: agency.id, apn: '012-340-07', geometry })
       .returning()
     await server.database.update(sites).set({ parcelId: parcel!.id }).where(eq(sites.id, site.id))
-    const cursor = await waitForSettledCursor(client)
+    const cursor = await getIdleCursor(client)
 
     await insertInspection(server.database, agency, references)
 
