@@ -1,3 +1,4 @@
+import { resolve } from 'node:path'
 import { inspect } from 'node:util'
 import type { z } from 'zod'
 import { loadConfig } from './config'
@@ -7,6 +8,11 @@ import { StartupError } from './startupError'
 
 export function runCommand(run: (dependencies: Dependencies) => Promise<void>): Promise<void> {
   return runWithDependencies(loadConfig(process.env), run)
+}
+
+/** npm runs a script in the package's directory, and passes the user's as INIT_CWD. */
+export function resolvePathArgument(path: string): string {
+  return resolve(process.env.INIT_CWD ?? '', path)
 }
 
 export function parseOptions<Options>(schema: z.ZodType<Options>, options: unknown): Options {

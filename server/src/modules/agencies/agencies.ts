@@ -5,12 +5,13 @@ import { agencies, type Agency } from '../../database/schema'
 import { getFirstRow } from '../../database/sqlHelpers'
 import { ApiError } from '../../errors'
 
-function isTimeZone(name: string): boolean {
+/** Returns the IANA name. Intl and PostgreSQL read an abbreviation such as PST, or an offset, differently. */
+function findTimeZoneName(text: string): string | undefined {
   try {
-    // Intl also accepts offsets such as +05:00, which PostgreSQL reads with the opposite sign.
-    return /^[A-Z]/.test(new Intl.DateTimeFormat('en-US', { timeZone: name }).resolvedOptions().timeZone)
+    const { timeZone } = new Intl.DateTimeFormat('en-US', { timeZone: text }).resolvedOptions()
+    return /^[A-Z]/.test(timeZone) ? timeZone : undefined
   } catch {
-    return false
+    return undefined
   }
 }
 
@@ -20,7 +21,10 @@ export const NewAgencySchema = z.object({
     .max(60)
     .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'Expected lower-case letters, digits and hyphens, such as alder-county'),
   name: z.string().trim().min(1).max(200),
-  timeZone: z.string().refine(isTimeZone, 'Expected an IANA time zone, such as America/Los_Angeles')
+  timeZone: z
+    .string()
+    .refine(findTimeZoneName, 'Expected an IANA time zone, such as America/Los_Angeles')
+    .overwrite(text => findTimeZoneName(text) ?? text)
 })
 
 export async function createAgency(executor: Executor, values: z.infer<typeof NewAgencySchema>): Promise<Agency> {

@@ -13,8 +13,10 @@ export type ExportRequest = { format: (typeof EXPORT_FORMATS)[number]; from: str
 
 export type ExportFile = { fileName: string; contentType: string; content: string | Uint8Array<ArrayBuffer> }
 
+export const REGULATOR_CODE_PATTERN = /^[1-9]\d{3}$/
+
 export function findRegulatorCode({ cersRegulatorCode }: Agency): string | undefined {
-  return cersRegulatorCode?.match(/^[1-9]\d{3}$/)?.[0]
+  return cersRegulatorCode?.match(REGULATOR_CODE_PATTERN)?.[0]
 }
 
 export async function createExportFile(

@@ -1,18 +1,16 @@
 import { writeFile } from 'node:fs/promises'
-import { isCalendarDate } from '@placard/core'
 import { Command } from 'commander'
 import { z } from 'zod'
-import { parseOptions, runCommand } from '../../commandLine'
+import { CalendarDateSchema } from '../../apiSchemas'
+import { parseOptions, resolvePathArgument, runCommand } from '../../commandLine'
 import { ApiError } from '../../errors'
 import { getAgencyBySlug } from '../agencies/agencies'
 import { checkCersExport, type CersCheck } from './checkCersExport'
 import { CERS_PROBLEM_MESSAGES } from './convertToCers'
 import { createExportFile, EXPORT_FORMATS } from './createExportFile'
 
-const DateSchema = z.string().refine(isCalendarDate, 'Expected a date as YYYY-MM-DD')
-
 const ExportRequestSchema = z
-  .object({ format: z.enum(EXPORT_FORMATS), from: DateSchema, to: DateSchema })
+  .object({ format: z.enum(EXPORT_FORMATS), from: CalendarDateSchema, to: CalendarDateSchema })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'Expected --to on or after --from' })
 
 function printCersCheck({ inspectionCount, violationCount, problems, excludedTypeNames }: CersCheck): void {
@@ -37,7 +35,7 @@ export const exportCommand = new Command('export')
       const request = parseOptions(ExportRequestSchema, { format, from: options.from, to: options.to })
       const agency = await getAgencyBySlug(dependencies.database, options.agency)
       const { content } = await createExportFile(dependencies, agency, request)
-      await writeFile(options.output, content).catch((error: Error) => {
+      await writeFile(resolvePathArgument(options.output), content).catch((error: Error) => {
         throw new ApiError('invalid_request', `Cannot write --output ${options.output}: ${error.message}`)
       })
       if (request.format === 'cers')

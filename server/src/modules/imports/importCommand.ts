@@ -1,8 +1,7 @@
 import { stat } from 'node:fs/promises'
-import { resolve } from 'node:path'
 import { MAX_IMPORT_BYTES } from '@placard/core'
 import { Argument, Command } from 'commander'
-import { runCommand } from '../../commandLine'
+import { resolvePathArgument, runCommand } from '../../commandLine'
 import type { Dependencies } from '../../dependencies'
 import { ApiError } from '../../errors'
 import { getAgencyBySlug } from '../agencies/agencies'
@@ -104,8 +103,7 @@ export const importCommand = new Command('import')
   .addHelpText('after', ['\nFields:', ...FIELD_HELP].join('\n'))
   .action((kind: ImportKind | 'basemap', file: string, options: Options) =>
     runCommand(async dependencies => {
-      // npm runs a script in the package's directory, and passes the user's as INIT_CWD.
-      const filePath = resolve(process.env.INIT_CWD ?? '', file)
+      const filePath = resolvePathArgument(file)
       await assertImportableFile(filePath)
       const agency = await getAgencyBySlug(dependencies.database, options.agency)
       const target = { agencyId: agency.id, filePath, isDryRun: options.dryRun }

@@ -25,6 +25,7 @@ describe('agency settings form', () => {
     ['timeZone', '+05:00'],
     ['scheduleRunTime', '24:00'],
     ['cersRegulatorCode', '12'],
+    ['cersRegulatorCode', '0123'],
     ['websiteUrl', 'javascript:alert(1)']
   ])('refuses the %s %j', async (name, value) => {
     const { client } = await setUpBackOffice(server)

@@ -4,6 +4,7 @@ import { Hono } from 'hono'
 import { ExternalLink } from 'lucide-static'
 import { z } from 'zod'
 import { agencies, type Agency } from '../../../database/schema'
+import { REGULATOR_CODE_PATTERN } from '../../../modules/exports/createExportFile'
 import {
   ChoiceField,
   type FormState,
@@ -33,7 +34,7 @@ const CHANNEL_OPTIONS = [
 
 const TIME_ZONES = Intl.supportedValuesOf('timeZone')
 
-/** Intl lists one name a zone, and the agency may have been created with another, such as US/Pacific. */
+/** Intl's list omits some names that `create-agency` accepts, such as UTC. */
 function listTimeZoneOptions(agency: Agency): Option[] {
   return [...new Set([...TIME_ZONES, agency.timeZone])].map(name => ({ value: name, label: name.replaceAll('_', ' ') }))
 }
@@ -46,10 +47,7 @@ function createSettingsSchema(agency: Agency) {
       createTextSchema('the website').pipe(z.httpUrl('Enter the website in the form https://example.org.'))
     ),
     cersRegulatorCode: allowBlank(
-      z
-        .string()
-        .trim()
-        .regex(/^\d{4}$/, 'Enter the CERS regulator code as 4 digits.')
+      z.string().trim().regex(REGULATOR_CODE_PATTERN, 'Enter the CERS regulator code as a number from 1000 to 9999.')
     ),
     timeZone: createOptionSchema('a time zone', listTimeZoneOptions(agency)),
     scheduleRunTime: z.iso.time({ precision: -1, error: 'Enter the daily run time, such as 04:00.' }),
