@@ -8,7 +8,7 @@ import { agencies } from './schema'
 
 const server = await setUpTestServer()
 
-test('a transaction whose BEGIN fails gives up its connection', async () => {
+test('a transaction whose BEGIN fails releases its connection', async () => {
   const database = connectDatabase(server.config.databaseUrl)
   onTestFinished(() => database.$client.end())
   database.$client.once('acquire', (client: PoolClient) => void client.end())

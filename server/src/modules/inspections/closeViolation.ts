@@ -1,8 +1,9 @@
 import type { CorrectionSource } from '@placard/core'
-import { and, eq, inArray, lte, sql } from 'drizzle-orm'
+import { and, eq, inArray, lte } from 'drizzle-orm'
 import type { Transaction } from '../../database/connection'
 import { inspections, violations } from '../../database/schema'
 import { getFirstRow } from '../../database/sqlHelpers'
+import { submittedInspectionDate } from '../reports/submittedInspections'
 import { isUncorrectedViolation } from './conditions'
 
 type Closure = { violationId: string; correctedOn: string; source: CorrectionSource }
@@ -20,7 +21,7 @@ export async function closeViolation(
       .select({
         libraryItemId: violations.libraryItemId,
         siteId: inspections.siteId,
-        inspectedOn: sql<string>`${inspections.inspectedOn}`
+        inspectedOn: submittedInspectionDate
       })
       .from(violations)
       .innerJoin(inspections, eq(inspections.id, violations.inspectionId))

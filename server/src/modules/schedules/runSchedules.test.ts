@@ -97,7 +97,7 @@ describe('runSchedules', () => {
     expect(await runSchedules(server, agency)).toBe(0)
   })
 
-  it('leaves another agency’s schedule alone', async () => {
+  it('does not run another agency’s schedule', async () => {
     const [own, other] = [await setUpDueSchedule(), await setUpDueSchedule()]
     await runSchedules(server, own.agency)
     expect(await listScheduledDates(other.schedule)).toEqual([])

@@ -8,7 +8,7 @@ import {
 } from '@placard/core'
 import type { Child } from 'hono/jsx'
 import type { JSX } from 'hono/jsx/jsx-runtime'
-import { Check, CircleDashed, CircleDot, EyeOff, Send, X } from 'lucide-static'
+import { Check, CircleDashed, CircleDot, EyeOff, Repeat, Send, X } from 'lucide-static'
 import { Icon } from './Icon'
 
 export type Tone = 'neutral' | 'accent' | 'warning' | 'completed' | 'success' | 'danger'
@@ -49,4 +49,12 @@ export function ViolationStatusBadge({ status }: { status: ViolationStatus }): J
 
 export function SeverityBadge({ severity }: { severity: Severity }): JSX.Element {
   return <Badge tone={SEVERITY_TONES[severity]}>{SEVERITY_LABELS[severity]}</Badge>
+}
+
+export function RepeatBadge(): JSX.Element {
+  return (
+    <Badge tone="warning" icon={Repeat}>
+      Repeat
+    </Badge>
+  )
 }

@@ -1,9 +1,9 @@
 import type { Child } from 'hono/jsx'
 import type { JSX } from 'hono/jsx/jsx-runtime'
-import { Clock, Repeat } from 'lucide-static'
+import { Clock } from 'lucide-static'
 import type { ReportDetail } from '@placard/core'
 import type { LinkedPhoto, ViolationWithPhotos } from '../../modules/reports/findReport'
-import { Badge, formatDate, SeverityBadge } from '../components'
+import { Badge, formatDate, RepeatBadge, SeverityBadge } from '../components'
 import { ComplianceBadge, isOpenViolation } from '../portal/compliance'
 import { getReportPhotoPath } from './printRoutes'
 
@@ -63,11 +63,7 @@ export function ViolationCard({
         <p class="row">
           <SeverityBadge severity={violation.severity} />
           <ComplianceBadge violation={violation} />
-          {violation.isRepeat && (
-            <Badge tone="warning" icon={Repeat}>
-              Repeat
-            </Badge>
-          )}
+          {violation.isRepeat && <RepeatBadge />}
           {dueDate && dueDate < today && (
             <Badge tone="danger" icon={Clock}>
               Overdue

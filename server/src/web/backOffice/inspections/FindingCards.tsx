@@ -1,6 +1,6 @@
 import { computeFormulaResults, formatCount, SIGNATURE_VIEW_BOX, sortViolations } from '@placard/core'
 import type { JSX } from 'hono/jsx/jsx-runtime'
-import { Check, Repeat } from 'lucide-static'
+import { Check } from 'lucide-static'
 import type { Photo, Violation } from '../../../database/schema'
 import {
   Badge,
@@ -8,6 +8,7 @@ import {
   DescriptionList,
   formatDate,
   formatDateTime,
+  RepeatBadge,
   SeverityBadge,
   ViolationStatusBadge
 } from '../../components'
@@ -65,11 +66,7 @@ function ViolationItem({ detail, violation }: CardProps & { violation: Violation
         <div class="row">
           <ViolationStatusBadge status={violation.status} />
           <SeverityBadge severity={violation.severity} />
-          {violation.isRepeat && (
-            <Badge tone="warning" icon={Repeat}>
-              Repeat
-            </Badge>
-          )}
+          {violation.isRepeat && <RepeatBadge />}
           {correctedOn && (
             <Badge tone="success" icon={Check}>
               Corrected {formatDate(correctedOn)}

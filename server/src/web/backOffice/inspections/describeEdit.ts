@@ -2,13 +2,14 @@ import { type FieldDefinition, formatFieldValue, SEVERITY_LABELS, VIOLATION_STAT
 import { z } from 'zod'
 import type { EditRecord } from '../../../database/schema'
 import type { ErrorCode } from '../../../errors'
+import type { BackOfficeEdit } from '../../../modules/inspections/recordBackOfficeEdit'
 import type { OutboxItem } from '../../../modules/outbox/schemas'
 import { formatDate } from '../../components'
 
-type EditKind = OutboxItem['kind'] | 'upload_photo' | 'reschedule_inspection' | 'cancel_inspection'
+type EditKind = OutboxItem['kind'] | 'upload_photo' | BackOfficeEdit['kind']
 
 const ACTION_LABELS: Record<string, string> = {
-  create_inspection: 'Created the inspection on site',
+  create_inspection: 'Created the inspection',
   start_inspection: 'Started the inspection',
   complete_inspection: 'Completed the inspection',
   submit_inspection: 'Submitted the inspection',

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto'
 import { canReassign } from '@placard/core'
 import { eq } from 'drizzle-orm'
 import { z } from 'zod'
 import type { Transaction } from '../../../database/connection'
-import { editRecords, type Inspection, inspections } from '../../../database/schema'
+import { type Inspection, inspections } from '../../../database/schema'
 import { ApiError } from '../../../errors'
 import {
   cancelInspection,
@@ -11,6 +10,7 @@ import {
   reassignInspection,
   rescheduleInspection
 } from '../../../modules/inspections/changeInspection'
+import { type BackOfficeEdit, recordBackOfficeEdit } from '../../../modules/inspections/recordBackOfficeEdit'
 import {
   formatDate,
   type FormState,
@@ -29,9 +29,7 @@ import { filterActiveOptions, listInspectorOptions } from '../options'
 import { type PageOptions, redirectWithNotice, renderPage } from '../renderPage'
 import { type InspectionRow, isOpen, selectInspections } from './inspectionTable'
 
-type Change = {
-  kind: 'reschedule_inspection' | 'reassign_inspection' | 'cancel_inspection'
-  payload: Record<string, unknown>
+type Change = Pick<BackOfficeEdit, 'kind' | 'payload'> & {
   /** Returns the inspection's new version. */
   apply: (transaction: Transaction, inspection: Inspection) => Promise<number>
   notice: string
@@ -71,9 +69,7 @@ async function saveChange(
       const inspection = await lockInspection(transaction, agency.id, inspectionId)
       if (!inspection) throw new ApiError('not_found', `Inspection ${inspectionId} does not exist`)
       const version = await apply(transaction, inspection)
-      await transaction
-        .insert(editRecords)
-        .values({ itemId: randomUUID(), userId: user.id, inspectionId, kind, payload, outcome: 'applied', version })
+      await recordBackOfficeEdit(transaction, { userId: user.id, inspectionId, kind, payload, version })
     })
   } catch (error) {
     if (!(error instanceof ApiError)) throw error

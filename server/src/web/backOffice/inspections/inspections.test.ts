@@ -30,6 +30,14 @@ describe('inspection changes', () => {
     expect(rows.map(inspection => inspection.purpose)).toEqual(['routine', 'complaint'])
   })
 
+  it('names the administrator who created an inspection in its audit trail', async () => {
+    const { client, readPage, references } = await setUpBackOffice(server)
+    const id = randomUUID()
+    const fields = { ...references, id, purpose: 'routine', scheduledDate: '2040-01-05', searchKey: '["",""]' }
+    await client.post('/admin/inspections/new', fields)
+    expect(await readPage(`/admin/inspections/${id}`)).toMatch(/Created the inspection.*?Glen Harper ·/)
+  })
+
   it('sends a new date to the phone', async () => {
     const { client, inspection, inspector } = await setUpBackOffice(server)
     await client.post(`/admin/inspections/${inspection.id}/reschedule`, { scheduledDate: '2040-02-01' })

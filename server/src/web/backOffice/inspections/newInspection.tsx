@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { INSPECTION_PURPOSE_LABELS, INSPECTION_PURPOSES } from '@placard/core'
 import { z } from 'zod'
 import { createInspections } from '../../../modules/inspections/createInspections'
+import { recordBackOfficeEdit } from '../../../modules/inspections/recordBackOfficeEdit'
 import {
   ChoiceField,
   createOptions,
@@ -69,7 +70,7 @@ export async function renderNewInspection(context: BackOfficeContext, form?: For
 }
 
 export async function saveNewInspection(context: BackOfficeContext): Promise<Response> {
-  const { agency, database } = context.var
+  const { agency, database, user } = context.var
   const values = await readFormValues(context)
   if (isSiteSearch(values)) return renderNewInspection(context, { values })
 
@@ -86,10 +87,19 @@ export async function saveNewInspection(context: BackOfficeContext): Promise<Res
   )
   if (!data) return renderNewInspection(context, form)
 
-  const [inspection] = await database.transaction(transaction =>
-    createInspections(transaction, [{ ...data, agencyId: agency.id }], 'manual')
-  )
-  const notice = inspection
+  const isCreated = await database.transaction(async transaction => {
+    const [inspection] = await createInspections(transaction, [{ ...data, agencyId: agency.id }], 'manual')
+    if (!inspection) return false
+    await recordBackOfficeEdit(transaction, {
+      userId: user.id,
+      inspectionId: inspection.id,
+      kind: 'create_inspection',
+      payload: { toUserId: data.assignedUserId, scheduledDate: data.scheduledDate },
+      version: inspection.version
+    })
+    return true
+  })
+  const notice = isCreated
     ? 'Inspection created. It reaches the inspector’s phone at the next sync.'
     : 'This inspection was already created.'
   return redirectWithNotice(context, `${LIST_PATH}/${data.id}`, notice)

@@ -2,12 +2,12 @@ import { and, eq, sql } from 'drizzle-orm'
 import { Hono } from 'hono'
 import { BookOpen } from 'lucide-static'
 import { libraryItems } from '../../../database/schema'
+import { matchSearchText } from '../../../database/sqlHelpers'
 import { EmptyState, LinkButton, loadPage, RecordLink, SeverityBadge } from '../../components'
 import type { BackOfficeContext, BackOfficeEnv } from '../context'
 import { ActiveBadge, ActiveFilter, FilterBar, ListActions, matchActiveFilter, PagedTable } from '../lists'
 import { describeTypeLimit, listTypeOptions } from '../options'
 import { renderPage } from '../renderPage'
-import { matchSearchText } from '../search'
 import { libraryItemEditorRoutes } from './libraryItemEditor'
 
 async function renderLibrary(context: BackOfficeContext): Promise<Response> {

@@ -93,6 +93,12 @@ describe('person page', () => {
       scheduleCount: await database.$count(schedules, eq(schedules.assignedUserId, successor.id))
     }).toEqual({ inspectionCount: 1, scheduleCount: 1 })
   })
+
+  it('names the administrator who moved the work in each audit trail', async () => {
+    const { agency, client, inspection, inspector, readPage } = await setUpBackOffice(server)
+    await client.post(`/admin/people/${inspector.id}/transfer`, { toUserId: (await insertUser(database, agency)).id })
+    expect(await readPage(`/admin/inspections/${inspection.id}`)).toMatch(/Reassigned the inspection.*?Glen Harper ·/)
+  })
 })
 
 describe('the last administrator', () => {

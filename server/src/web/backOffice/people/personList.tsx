@@ -1,12 +1,12 @@
 import { ROLE_LABELS } from '@placard/core'
 import { and, desc, eq } from 'drizzle-orm'
 import { users } from '../../../database/schema'
+import { matchSearchText } from '../../../database/sqlHelpers'
 import { listInspectors } from '../../../modules/inspectors/listInspectors'
 import { formatNumber, loadPage, RecordLink } from '../../components'
 import type { BackOfficeContext } from '../context'
 import { ActiveFilter, FilterBar, ListActions, matchActiveFilter, PagedTable } from '../lists'
 import { renderPage } from '../renderPage'
-import { matchSearchText } from '../search'
 import { PersonBadge } from './personFields'
 
 export async function renderPeople(context: BackOfficeContext): Promise<Response> {

@@ -101,7 +101,11 @@ async function saveTransfer(context: BackOfficeContext): Promise<Response> {
   const { data } = await parseForm(context, z.object({ toUserId }))
   if (!data)
     return renderPerson(context, person, { refusal: 'Nothing was moved. Choose the inspector to move the work to.' })
-  const { scheduleCount, inspectionCount } = await transferWork(context.var.database, person, data.toUserId)
+  const { scheduleCount, inspectionCount } = await transferWork(context.var.database, {
+    fromUser: person,
+    toUserId: data.toUserId,
+    administratorId: context.var.user.id
+  })
   return redirectToPerson(
     context,
     person,

@@ -4,12 +4,12 @@ import type { Database } from '../../../database/connection'
 import { inspections, schedules, type User } from '../../../database/schema'
 import { reassignInspection } from '../../../modules/inspections/changeInspection'
 import { isOpenInspection } from '../../../modules/inspections/conditions'
+import { recordBackOfficeEdit } from '../../../modules/inspections/recordBackOfficeEdit'
 
 /** Moves all schedules of `fromUser`, and each open inspection that can be reassigned, to an inspector of the agency. */
 export function transferWork(
   database: Database,
-  fromUser: User,
-  toUserId: string
+  { fromUser, toUserId, administratorId }: { fromUser: User; toUserId: string; administratorId: string }
 ): Promise<{ scheduleCount: number; inspectionCount: number }> {
   return database.transaction(async transaction => {
     const { rowCount } = await transaction
@@ -24,10 +24,15 @@ export function transferWork(
       )
       .for('no key update')
     const movableInspections = openInspections.filter(inspection => canReassign(inspection.status))
+    const payload = { toUserId, reason: `Taking over from ${fromUser.displayName}` }
     for (const inspection of movableInspections) {
-      await reassignInspection(transaction, inspection, {
-        toUserId,
-        reason: `Taking over from ${fromUser.displayName}`
+      const version = await reassignInspection(transaction, inspection, payload)
+      await recordBackOfficeEdit(transaction, {
+        userId: administratorId,
+        inspectionId: inspection.id,
+        kind: 'reassign_inspection',
+        payload,
+        version
       })
     }
     return { scheduleCount: rowCount ?? 0, inspectionCount: movableInspections.length }

@@ -1,7 +1,7 @@
 import type { JSX } from 'hono/jsx/jsx-runtime'
 import type { ViolationSummary } from '../../../modules/proofs/openViolations'
 import { defineStylesheet } from '../../assets'
-import { formatNumber } from '../../components'
+import { Statistic } from '../Statistic'
 
 export const VIOLATIONS_PATH = '/admin/violations'
 export const PROOFS_PATH = `${VIOLATIONS_PATH}/proofs`
@@ -23,13 +23,8 @@ export function ViolationTabs({ summary, currentTab }: ViolationTabsProps): JSX.
   ]
   return (
     <nav class="statistics" aria-label="Violations">
-      {tabs.map(({ name, label, count, href }) => (
-        <a class="card statistic stack-tight" href={href} aria-current={name === currentTab ? 'page' : undefined}>
-          <span class="secondary">{label}</span>
-          <strong class={name === 'overdue' && count > 0 ? 'numeric text-danger' : 'numeric'}>
-            {formatNumber(count)}
-          </strong>
-        </a>
+      {tabs.map(({ name, ...tab }) => (
+        <Statistic {...tab} isUrgent={name === 'overdue'} isCurrent={name === currentTab} />
       ))}
     </nav>
   )

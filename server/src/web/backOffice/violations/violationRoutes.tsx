@@ -1,12 +1,12 @@
 import { countDaysBetween, formatCount, SEVERITIES, SEVERITY_LABELS } from '@placard/core'
 import { and, eq, lt } from 'drizzle-orm'
 import { Hono } from 'hono'
-import { CircleCheck, FileCheck, Repeat } from 'lucide-static'
+import { CircleCheck, FileCheck } from 'lucide-static'
 import { proofs, sites } from '../../../database/schema'
+import { matchSearchText } from '../../../database/sqlHelpers'
 import type { Dependencies } from '../../../dependencies'
 import { getViolationSummary, selectOpenViolations } from '../../../modules/proofs/openViolations'
 import {
-  Badge,
   createOptions,
   EmptyState,
   formatDate,
@@ -15,12 +15,12 @@ import {
   loadPage,
   RecordLink,
   SelectField,
+  RepeatBadge,
   SeverityBadge
 } from '../../components'
 import type { BackOfficeContext, BackOfficeEnv } from '../context'
 import { FilterBar, PagedTable } from '../lists'
 import { renderPage } from '../renderPage'
-import { matchSearchText } from '../search'
 import { createProofReviewRoutes } from './proofReviewRoutes'
 import { PROOFS_PATH, VIOLATION_TABS_STYLESHEET, ViolationTabs } from './ViolationTabs'
 
@@ -118,11 +118,7 @@ async function renderViolations(context: BackOfficeContext): Promise<Response> {
                 renderCell: ({ violation }) => (
                   <div class="row">
                     <SeverityBadge severity={violation.severity} />
-                    {violation.isRepeat && (
-                      <Badge tone="warning" icon={Repeat}>
-                        Repeat
-                      </Badge>
-                    )}
+                    {violation.isRepeat && <RepeatBadge />}
                   </div>
                 )
               },
