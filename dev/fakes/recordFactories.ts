@@ -172,6 +172,7 @@ export function buildInspection(overrides: Partial<ServerInspection> = {}): Serv
     notes: [],
     photos: [],
     fieldValues: [],
+    reportFields: null,
     corrections: [],
     signature: null,
     ...overrides

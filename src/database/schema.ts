@@ -87,7 +87,8 @@ export const inspections = sqliteTable(
     photos: jsonColumn<Inspection['photos']>().notNull(),
     fieldValues: jsonColumn<Inspection['fieldValues']>().notNull(),
     corrections: jsonColumn<Inspection['corrections']>().notNull(),
-    signature: jsonColumn<Inspection['signature']>()
+    signature: jsonColumn<Inspection['signature']>(),
+    reportFields: jsonColumn<Inspection['reportFields']>()
   },
   table => [index('inspections_site_id_index').on(table.siteId)]
 )

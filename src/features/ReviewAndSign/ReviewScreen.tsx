@@ -1,4 +1,4 @@
-import { getReportFields, INSPECTION_PURPOSE_LABELS, sortViolations, summarizeViolations } from '@placard/core'
+import { INSPECTION_PURPOSE_LABELS, sortViolations, summarizeViolations } from '@placard/core'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import FileClock from 'lucide-react-native/icons/file-clock'
 import Lock from 'lucide-react-native/icons/lock'
@@ -11,8 +11,7 @@ import { Screen, ScreenScrollView } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { SectionLabel } from '@/components/SectionLabel'
 import { Text } from '@/components/Text'
-import { getInspectionFields } from '@/domain/entities/inspectionRules'
-import { buildReport } from '@/domain/useCases/reports/buildReport'
+import { buildReport, listReportFields } from '@/domain/useCases/reports/buildReport'
 import { InspectionLoader, type InspectionProps } from '@/features/InspectionDetail/InspectionLoader'
 import { ScoreTile } from '@/features/InspectionDetail/ScoreTile'
 import { RecordedViolationCard } from '@/features/InspectionDetail/violations/RecordedViolationCard'
@@ -30,7 +29,7 @@ export function ReviewScreen(): ReactElement {
 function Review({ detail, isEditable }: InspectionProps): ReactElement {
   const { inspection } = detail
   const report = buildReport(detail, new Map())
-  const reportFields = getReportFields(getInspectionFields(detail))
+  const reportFields = listReportFields(detail)
   const isAwaitingSubmission = isEditable && inspection.status === 'completed'
 
   return (

@@ -1,7 +1,7 @@
 import type { InspectionPurpose, Severity, ViolationStatus } from '../enums'
 
-/** `url` is a `data:` URI on the phone, where the print view loads no files. */
-export type ReportPhoto = { url: string; caption: string | null }
+/** `url` is a `data:` URI on the phone, where the print view loads no files, and null when the phone lacks the file. */
+export type ReportPhoto = { url: string | null; caption: string | null }
 
 export type ReportDetail = { label: string; text: string }
 

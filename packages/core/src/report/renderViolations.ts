@@ -18,10 +18,11 @@ export function renderDetails(details: ReportDetail[]): Markup[] {
 }
 
 function renderPhoto(photo: ReportPhoto, violationTitle: string): Markup {
-  return html`<figure>
-    <img src="${photo.url}" alt="Photo for: ${violationTitle}" />
-    ${photo.caption && html`<figcaption><bdi>${photo.caption}</bdi></figcaption>`}
-  </figure>`
+  const image = photo.url
+    ? html`<img src="${photo.url}" alt="Photo for: ${violationTitle}" />`
+    : html`<p class="missing-photo">This photo is on the online report only.</p>`
+
+  return html`<figure>${image} ${photo.caption && html`<figcaption><bdi>${photo.caption}</bdi></figcaption>`}</figure>`
 }
 
 function renderViolation(violation: ReportViolation, index: number): Markup {

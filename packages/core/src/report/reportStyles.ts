@@ -65,6 +65,7 @@ h2 + .details { margin-top: 8pt; }
 .findings dt { flex: none; width: 96pt; }
 .photos { display: grid; grid-template-columns: repeat(3, 1fr); gap: 6pt; margin-top: 8pt; }
 .photos img { display: block; width: 100%; height: 1.55in; object-fit: contain; border: 1px solid ${colors.border}; }
+.missing-photo { padding: 8pt; border: 1px dashed ${colors.border}; font-size: 8pt; color: ${colors.textSecondary}; }
 .photos figcaption { margin-top: 2pt; font-size: 8pt; color: ${colors.textSecondary}; }
 .photos figure, .correction, .acknowledgment { break-inside: avoid; }
 .correction { padding: 6pt 0; }

@@ -91,6 +91,7 @@ export async function loadInspectionBodies(
       notes: getNotes(id).map(serializeCreationTime),
       photos: getPhotos(id).map(photo => ({ ...photo, takenAt: photo.takenAt.toISOString() })),
       fieldValues: getValues(id).map(({ defId, recordId, value }) => ({ defId, recordId, value })),
+      reportFields: inspection.submittedAt ? inspection.reportFields : null,
       corrections: getCorrections(id),
       signature: signature
         ? {

@@ -183,6 +183,23 @@ describe('a download since a cursor', () => {
   })
 })
 
+test('a submitted inspection carries its frozen report fields', async () => {
+  const { client, agency, references, inspection } = await startEditScenario(server)
+  const reportFields = [{ recordId: inspection.siteId, label: 'Tanks', text: '3' }]
+  const submitted = await insertInspection(server.database, agency, {
+    ...references,
+    ...describeSubmission(new Date().toISOString().slice(0, 10)),
+    reportFields
+  })
+
+  const page = await client.downloadPage()
+
+  expect(Object.fromEntries(page.inspections.map(body => [body.id, body.reportFields]))).toEqual({
+    [inspection.id]: null,
+    [submitted.id]: reportFields
+  })
+})
+
 test('a site history holds the last 10 inspections and an older one with an open violation', async () => {
   const { client, agency, references, libraryItem } = await startEditScenario(server)
   const insertYear = (year: number) =>

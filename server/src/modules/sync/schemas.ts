@@ -141,6 +141,10 @@ const InspectionSchema = z
     notes: z.array(NoteSchema),
     photos: z.array(PhotoSchema),
     fieldValues: z.array(FieldValueRecordSchema),
+    reportFields: z
+      .array(z.object({ recordId: z.string(), label: z.string(), text: z.string() }))
+      .nullable()
+      .openapi({ description: "The fields of the owner's report, frozen at submission. Null until then." }),
     corrections: z.array(CorrectionSchema),
     signature: z.union([SignatureSchema, z.null()])
   })

@@ -51,6 +51,7 @@ export async function createInspection(
       notes: [],
       photos: [],
       fieldValues: [],
+      reportFields: null,
       corrections: [],
       signature: null
     }

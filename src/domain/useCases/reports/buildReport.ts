@@ -4,6 +4,7 @@ import {
   getCalendarDate,
   getReportFields,
   type InspectionReport,
+  type ReportField,
   type ReportSignature
 } from '@placard/core'
 
@@ -14,14 +15,18 @@ import type { Signature } from '@/domain/entities/records'
 import { isRepeatViolation } from '@/domain/entities/violationHistory'
 import { formatDate } from '@/utils/format'
 
-/** Builds what the owner gets. A linked photo is included when `urlsByPhotoId` has it. */
+/** The server freezes them at submission, so that a later change of a definition cannot change a past report. */
+export function listReportFields(detail: InspectionDetail): ReportField[] {
+  return detail.inspection.reportFields ?? getReportFields(getInspectionFields(detail))
+}
+
+/** Builds what the owner gets. A linked photo that `urlsByPhotoId` lacks is listed without its image. */
 export function buildReport(detail: InspectionDetail, urlsByPhotoId: Map<string, string>): InspectionReport {
   const { inspection, site, settings } = detail
   const { signature } = inspection
   const { name: agencyName, timeZone } = settings.agency
   const isFinal = inspection.status === 'submitted'
-  const fields = getInspectionFields(detail)
-  const reportFields = getReportFields(fields)
+  const reportFields = listReportFields(detail)
   const timeFormat = new Intl.DateTimeFormat('en-US', { timeZone, hour: 'numeric', minute: '2-digit' })
   const formatAgencyTime = (instant: string) => timeFormat.format(new Date(instant))
   const formatAgencyDate = (instant: string) => formatDate(getCalendarDate(new Date(instant), timeZone))
@@ -36,18 +41,16 @@ export function buildReport(detail: InspectionDetail, urlsByPhotoId: Map<string,
     date: inspection.startedAt ? formatAgencyDate(inspection.startedAt) : formatDate(inspection.scheduledDate),
     timeIn: inspection.startedAt && formatAgencyTime(inspection.startedAt),
     timeOut: inspection.completedAt && formatAgencyTime(inspection.completedAt),
-    score: isFinal ? inspection.score : computeScore(fields),
+    score: isFinal ? inspection.score : computeScore(getInspectionFields(detail)),
     fields: reportFields.filter(({ recordId }) => recordId === site.id || recordId === inspection.id),
     violations: inspection.violations.map(violation => ({
       ...violation,
       isRepeat: isRepeatViolation(violation, inspection, site.history),
       correctBy: violation.correctBy && formatDate(violation.correctBy),
       fields: reportFields.filter(({ recordId }) => recordId === violation.id),
-      photos: inspection.photos.flatMap(({ id, caption }) => {
-        const url = urlsByPhotoId.get(id)
-
-        return url && violation.photoIds.includes(id) ? { url, caption } : []
-      })
+      photos: inspection.photos
+        .filter(({ id }) => violation.photoIds.includes(id))
+        .map(({ id, caption }) => ({ url: urlsByPhotoId.get(id) ?? null, caption }))
     })),
     corrections: site.history.flatMap(({ inspectedOn, violations }) =>
       violations

@@ -1,7 +1,16 @@
 import { createSignedInPhone, type SignedInPhone } from '@dev/fakes/createSignedInPhone'
-import { buildInspection, INSPECTION_ID, LIBRARY_ITEM_ID } from '@dev/fakes/recordFactories'
+import {
+  buildFieldDefinition,
+  buildInspection,
+  buildSettings,
+  COLLEAGUE_ID,
+  INSPECTION_ID,
+  LIBRARY_ITEM_ID
+} from '@dev/fakes/recordFactories'
+import { setUpSyncTest, type SyncTest } from '@dev/jest/setUpSyncTest'
 
 import { getInspectionDetail } from '@/database/queries/inspectionDetail'
+import { DownloadError } from '@/domain/ports/FileStore'
 
 import { saveNote } from '../../notes/saveNote'
 import { capturePhotos } from '../../photos/capturePhotos'
@@ -55,6 +64,23 @@ describe('handOverReport', () => {
     expect((await handOver(phone)).match(/src="data:image\/jpeg/g)).toHaveLength(1)
   })
 
+  test('prints the fields that the server froze, although their definition has changed since', async () => {
+    const phone = await createSignedInPhone({
+      settings: buildSettings({
+        fieldDefinitions: [buildFieldDefinition({ label: 'Totes on site', isOnReport: true })]
+      }),
+      inspections: [
+        buildInspection({
+          status: 'submitted',
+          fieldValues: [{ defId: 'field-drums', recordId: inspectionId, value: 12 }],
+          reportFields: [{ recordId: inspectionId, label: 'Drums on site', text: '12' }]
+        })
+      ]
+    })
+
+    expect((await handOver(phone)).match(/\w+ on site/g)).toEqual(['Drums on site'])
+  })
+
   test('omits notes', async () => {
     const phone = await createSignedInPhone()
     await saveNote(phone.dependencies, { inspectionId, noteId: 'note-1', text: 'The complainant is a neighbor.' })
@@ -72,5 +98,46 @@ describe('handOverReport', () => {
     expect(phone.services.device.getState().sharedUris).toEqual([
       'file:///cache/inspection-jan-11-2027-alder-plating-works.pdf'
     ])
+  })
+})
+
+describe('a linked photo that is only on the server', () => {
+  const MISSING_PHOTO_TEXT = 'This photo is on the online report only.'
+
+  async function setUpLinkedPhoto(): Promise<SyncTest> {
+    const photo = {
+      id: 'photo-1',
+      inspectionId,
+      authorId: COLLEAGUE_ID,
+      remoteKey: 'key',
+      caption: null,
+      takenAt: '2027-01-04T16:00:00.000Z',
+      lat: null,
+      lon: null
+    }
+    const phone = await setUpSyncTest({ inspections: [buildInspection({ photos: [photo] })] })
+    await phone.addViolation({ photoIds: [photo.id] })
+
+    return phone
+  }
+
+  test('is downloaded and embedded while online', async () => {
+    const phone = await setUpLinkedPhoto()
+
+    expect(await handOver(phone)).toContain('src="data:image/jpeg')
+  })
+
+  test('is marked as missing while offline', async () => {
+    const phone = await setUpLinkedPhoto()
+    phone.services.device.setState({ isOnline: false })
+
+    expect(await handOver(phone)).toContain(MISSING_PHOTO_TEXT)
+  })
+
+  test('is marked as missing when its download fails', async () => {
+    const phone = await setUpLinkedPhoto()
+    jest.mocked(phone.services.fileStore.download).mockRejectedValue(new DownloadError('/photos/photo-1', null))
+
+    expect(await handOver(phone)).toContain(MISSING_PHOTO_TEXT)
   })
 })

@@ -1,0 +1,1 @@
+ALTER TABLE `inspections` ADD `report_fields` text;
