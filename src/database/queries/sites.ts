@@ -1,6 +1,6 @@
 import { and, eq, isNull, lt, notInArray, or } from 'drizzle-orm'
 
-import type { Site } from '@/domain/entities/records'
+import type { Site, SiteSummary } from '@/domain/entities/records'
 
 import type { Database } from '../Database'
 import { inspections, sites } from '../schema'
@@ -8,6 +8,13 @@ import { replaceRows } from './replaceRows'
 
 export async function getSite(database: Database, id: string): Promise<Site | null> {
   return (await database.select().from(sites).where(eq(sites.id, id)).get()) ?? null
+}
+
+/** Lists every site on the phone, by name. */
+export async function listSiteSummaries(database: Database): Promise<SiteSummary[]> {
+  const { id, name, businessName, address, city, cersId } = sites
+
+  return database.select({ id, name, businessName, address, city, cersId }).from(sites).orderBy(name)
 }
 
 export async function saveSites(database: Database, records: (Site & { keepUntil?: string })[]): Promise<void> {

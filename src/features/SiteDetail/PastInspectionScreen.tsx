@@ -1,4 +1,4 @@
-import { formatFormulaResult } from '@placard/core'
+import { formatScore } from '@placard/core'
 import { useLocalSearchParams } from 'expo-router'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import SearchX from 'lucide-react-native/icons/search-x'
@@ -30,9 +30,7 @@ function Findings({ inspection, settings }: { inspection: PastInspection; settin
         <ValueRow label="Date" value={formatDateWithWeekday(inspectedOn)} />
         <ValueRow label="Type" value={formatInspectionKind(inspection, settings)} />
         <ValueRow label="Inspector" value={inspectorName} />
-        {score === null ? null : (
-          <ValueRow label="Score" value={formatFormulaResult({ kind: 'value', value: score })} />
-        )}
+        {score === null ? null : <ValueRow label="Score" value={formatScore(score)} />}
       </RowGroup>
       {violations.length === 0 ? (
         <EmptyState

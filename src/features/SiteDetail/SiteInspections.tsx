@@ -1,4 +1,4 @@
-import { formatFormulaResult } from '@placard/core'
+import { formatScore } from '@placard/core'
 import { useRouter } from 'expo-router'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactElement } from 'react'
@@ -64,9 +64,7 @@ export function InspectionHistory({ site, settings }: { site: Site; settings: Se
               subtitle={`${formatInspectionKind(inspection, settings)}\n${formatViolationCount(inspection)}`}
               trailing={
                 <Row>
-                  {inspection.score === null ? null : (
-                    <Badge label={`Score ${formatFormulaResult({ kind: 'value', value: inspection.score })}`} />
-                  )}
+                  {inspection.score === null ? null : <Badge label={`Score ${formatScore(inspection.score)}`} />}
                   <Icon icon={ChevronRight} color="textSecondary" />
                 </Row>
               }

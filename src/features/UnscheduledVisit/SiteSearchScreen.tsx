@@ -53,7 +53,7 @@ export function SiteSearchScreen(): ReactElement {
       ) : null}
       <ScreenScrollView keyboardDismissMode="on-drag">
         <SiteResults label="On this phone" sites={localSites} />
-        <SiteResults label="Elsewhere in your agency" sites={remoteSites} needsDownload />
+        <SiteResults label="Elsewhere in your agency" sites={remoteSites} />
         {isLoading ? <ActivityIndicator aria-label="Searching" color={colors.accent} /> : null}
         {isTruncated ? (
           <Text variant="secondary" color="textSecondary" isCentered>

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query'
+import { useIsFocused } from 'expo-router'
 import differenceBy from 'lodash/differenceBy'
-import sortBy from 'lodash/sortBy'
-import uniqBy from 'lodash/uniqBy'
 import { useMemo } from 'react'
 
+import { listSiteSummaries } from '@/database/queries/sites'
 import type { SiteSummary } from '@/domain/entities/records'
 import { useDebouncedValue } from '@/hooks/useDebouncedValue'
-import { useInspectionSummaries } from '@/hooks/useInspectionSummaries'
+import { useLocalQuery } from '@/hooks/useLocalQuery'
 import { useSyncStatus } from '@/hooks/useSyncStatus'
 import { useUserDependencies } from '@/hooks/useUserDependencies'
 import { createSearchPredicate } from '@/utils/createSearchPredicate'
@@ -32,7 +32,7 @@ type SiteSearch = {
 export function useSiteSearch(query: string): SiteSearch {
   const { api, userId } = useUserDependencies()
   const isOnline = useSyncStatus(status => status.isOnline)
-  const { data: inspections } = useInspectionSummaries()
+  const { data: sites } = useLocalQuery(['siteSummaries'], listSiteSummaries, { enabled: useIsFocused() })
   const debouncedQuery = useDebouncedValue(query, TYPING_PAUSE_MS)
   const isQueryTooShort = query.length < MIN_QUERY_LENGTH
   const isRemoteEnabled = isOnline && !isQueryTooShort
@@ -45,15 +45,8 @@ export function useSiteSearch(query: string): SiteSearch {
 
   const localMatches = useMemo(() => {
     const matchesQuery = createSearchPredicate(query)
-    const sites = uniqBy(
-      inspections?.map(({ site }) => site),
-      'id'
-    )
-    return sortBy(
-      sites.filter(site => matchesQuery(site.name, site.businessName, site.address, site.city, site.cersId)),
-      'name'
-    )
-  }, [inspections, query])
+    return sites?.filter(site => matchesQuery(site.name, site.businessName, site.address, site.city, site.cersId)) ?? []
+  }, [sites, query])
   const localSites = localMatches.slice(0, MAX_RESULT_COUNT)
   const remoteMatches = (isRemoteEnabled && remoteSearch.data) || []
 
@@ -62,7 +55,7 @@ export function useSiteSearch(query: string): SiteSearch {
     remoteSites: differenceBy(remoteMatches, localSites, 'id'),
     isTruncated: localMatches.length > MAX_RESULT_COUNT || remoteMatches.length >= MAX_RESULT_COUNT,
     isQueryTooShort,
-    isLoading: !inspections || (isRemoteEnabled && remoteSearch.isPending),
+    isLoading: !sites || (isRemoteEnabled && remoteSearch.isPending),
     error: isRemoteEnabled ? remoteSearch.error : null,
     retry: () => void remoteSearch.refetch()
   }

@@ -73,6 +73,23 @@ describe('SiteDetailScreen', () => {
 
     expect(await screen.findByRole('heading', { name: 'Zephyr Deli' })).toBeOnTheScreen()
   })
+
+  test('offers an unscheduled visit at a site that was not on the phone', async () => {
+    createMockApi().enqueueResponses('GET /sites/site-other', { status: 200, body: buildSite({ id: 'site-other' }) })
+    const { services } = await createSignedInPhone()
+    services.device.setState({ isOnline: true })
+    renderApp(services, '/sites/site-other')
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Unscheduled visit' }))
+
+    expect(await screen.findByRole('button', { name: 'Start visit' })).toBeOnTheScreen()
+  })
+
+  test('lists the violations that are still open, with their due dates', async () => {
+    await openSite({ history: [buildPastInspection()] })
+
+    expect(await screen.findByTestId('violation-card')).toHaveTextContent(/HW-112.*Overdue since Jul 1/)
+  })
 })
 
 describe('getSiteSections', () => {

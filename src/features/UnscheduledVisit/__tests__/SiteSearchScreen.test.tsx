@@ -20,6 +20,14 @@ describe('SiteSearchScreen', () => {
     expect(await screen.findByText('Alder Plating Works')).toBeOnTheScreen()
   })
 
+  it('finds a downloaded site that has no inspection while offline', async () => {
+    const { services } = await createSignedInPhone({ sites: SEARCH_RESPONSE.body })
+
+    renderApp(services, '/sites/search?query=bakery')
+
+    expect(await screen.findByText('Alder Bakery')).toBeOnTheScreen()
+  })
+
   it('says that only the phone was searched while offline', async () => {
     await searchSites('bakery', { isOnline: false })
 
