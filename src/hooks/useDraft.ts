@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useCallback, useState } from 'react'
 
 import { showToast } from '@/components/Toast'
 import { getDraft } from '@/database/queries/drafts'
@@ -12,6 +12,8 @@ type Draft<Value> = {
   isLoading: boolean
   /** `update` must be pure: it is applied once to the state and once to the stored copy. */
   setDraft: (update: DraftUpdate<Value>) => void
+  /** Replaces the state with the stored copy as of the last edit or sync. */
+  reloadDraft: () => void
 }
 
 /** State that is written to the database on every change, so that it survives unmounting and the app being killed. */
@@ -29,5 +31,7 @@ export function useDraft<Value>(key: string): Draft<Value> {
     )
   }
 
-  return { draft: edited ? edited.draft : storedDraft, isLoading: isPending, setDraft }
+  const reloadDraft = useCallback(() => setEdited(undefined), [])
+
+  return { draft: edited ? edited.draft : storedDraft, isLoading: isPending, setDraft, reloadDraft }
 }

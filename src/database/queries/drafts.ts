@@ -10,6 +10,12 @@ export async function getDraft<Value>(database: Database, key: string): Promise<
   return row ? (row.value as Value) : null
 }
 
+export async function getDraftsByKey(database: Database): Promise<Map<string, unknown>> {
+  const rows = await database.select().from(drafts)
+
+  return new Map(rows.map(row => [row.key, row.value]))
+}
+
 /** `value` must be serializable as JSON. */
 export async function saveDraft(database: Database, key: string, value: unknown): Promise<void> {
   await database.insert(drafts).values({ key, value }).onConflictDoUpdate({ target: drafts.key, set: { value } })

@@ -10,43 +10,33 @@ import { Button } from '@/components/Button'
 import { Sheet } from '@/components/Sheet'
 import { TextField } from '@/components/TextField'
 import { showToast } from '@/components/Toast'
-import { getInspectionDetail, type InspectionDetail } from '@/database/queries/inspectionDetail'
+import type { InspectionDetail } from '@/database/queries/inspectionDetail'
 import type { Inspector } from '@/domain/entities/records'
 import { reassignInspection } from '@/domain/useCases/inspections/reassignInspection'
 import { refreshInspectors } from '@/domain/useCases/sync/refreshInspectors'
+import { UnsavedInputBanner } from '@/features/InspectionDetail/actions/UnsavedInputBanner'
 import { useAction } from '@/hooks/useAction'
 import { useLocalMutation } from '@/hooks/useLocalMutation'
-import { useLocalQuery } from '@/hooks/useLocalQuery'
 import { useSyncStatus } from '@/hooks/useSyncStatus'
 import { useServices } from '@/services'
 
 import { InspectorPicker } from './InspectorPicker'
 
-type ReassignSheetProps = { inspectionId: string; onClose: () => void }
-
-export function ReassignSheet({ inspectionId, onClose }: ReassignSheetProps): ReactElement | null {
-  const { data: detail } = useLocalQuery(['inspection', inspectionId], database =>
-    getInspectionDetail(database, inspectionId)
-  )
+export function ReassignSheet({ detail, onClose }: { detail: InspectionDetail; onClose: () => void }): ReactElement {
+  const { haptics } = useServices()
   const isOnline = useSyncStatus(status => status.isOnline)
   const { mutate: refresh } = useLocalMutation(refreshInspectors, { isEdit: false })
-
-  // A failure needs no message: the list from the last sync stays, and the server checks the choice.
-  useEffect(() => {
-    if (isOnline) refresh()
-  }, [isOnline, refresh])
-
-  return detail ? <ReassignForm detail={detail} onClose={onClose} /> : null
-}
-
-function ReassignForm({ detail, onClose }: { detail: InspectionDetail; onClose: () => void }): ReactElement {
-  const { haptics } = useServices()
   const reassignment = useAction(reassignInspection)
   const [targetId, setTargetId] = useState<string | null>(null)
   const [reason, setReason] = useState('')
   const [lastFocusedInput, setLastFocusedInput] = useState<'search' | 'reason' | null>(null)
   // The keyboard and the footer together would leave no room for the search results.
   const isSearching = useKeyboardState(state => state.isVisible) && lastFocusedInput === 'search'
+
+  // A failure needs no message: the list from the last sync stays, and the server checks the choice.
+  useEffect(() => {
+    if (isOnline) refresh()
+  }, [isOnline, refresh])
 
   const { inspection, settings } = detail
   const candidates = sortBy(
@@ -100,6 +90,7 @@ function ReassignForm({ detail, onClose }: { detail: InspectionDetail; onClose: 
         )
       }
     >
+      {isSearching ? null : <UnsavedInputBanner inspection={inspection} />}
       <InspectorPicker
         inspectors={candidates}
         selectedId={targetId}

@@ -94,7 +94,7 @@ function SignOutButton({ unsyncedCount }: { unsyncedCount: number }): ReactEleme
         : {
             title: 'Sign out?',
             message:
-              'Your inspections and photos will be removed from this phone. You’ll need a connection to sign in again.',
+              'Your inspections, your photos and any text you haven’t saved will be removed from this phone. You’ll need a connection to sign in again.',
             confirmLabel: 'Sign out'
           }
     )

@@ -26,6 +26,7 @@ import { Text } from '@/components/Text'
 import { TextField } from '@/components/TextField'
 import { SEVERITY_TONES, VIOLATION_STATUS_TONES } from '@/constants/statusAppearance'
 import { DUE_DAY_COUNTS, setPhotoLinks, type ViolationDraft } from '@/domain/entities/violationDraft'
+import type { PhotoSource } from '@/domain/useCases/photos/capturePhotos'
 import { CompletionBanner } from '@/features/InspectionDetail/actions/CompletionBanner'
 import { usePhotoCapture } from '@/features/InspectionDetail/evidence/usePhotoCapture'
 import { FieldControls } from '@/features/InspectionDetail/fields/FieldControls'
@@ -66,9 +67,15 @@ export function ViolationEditor({ updateDraft, ...input }: ViolationEditorProps)
   const carriedOver = input.mode === 'cite_again' ? pick(form, 'severity', 'comment', 'correctiveAction') : {}
   const change = (changes: ViolationDraft) => updateDraft(draft => ({ ...carriedOver, ...draft, ...changes }))
   const linkPhotos = (photoIds: string[], isLinked = true) =>
-    updateDraft(draft => setPhotoLinks(draft, photoIds, isLinked))
+    updateDraft(draft => setPhotoLinks({ ...carriedOver, ...draft }, photoIds, isLinked))
   const photoCapture = usePhotoCapture({ inspectionId: inspection.id, libraryItemId: input.libraryItem.id }, linkPhotos)
   const lacksAction = problems.some(problem => problem.kind === 'corrective_action' && problem.recordId === violationId)
+
+  function capturePhoto(source: PhotoSource): void {
+    // Android may kill the app behind the picker.
+    if (input.mode === 'cite_again') change({})
+    photoCapture.capture(source)
+  }
 
   return (
     <Screen>
@@ -151,7 +158,7 @@ export function ViolationEditor({ updateDraft, ...input }: ViolationEditorProps)
         <LinkedPhotos
           photos={inspection.photos}
           linkedIds={form.photoIds}
-          photoCapture={photoCapture}
+          photoCapture={{ ...photoCapture, capture: capturePhoto }}
           onChangeLinks={linkPhotos}
         />
         <FieldControls

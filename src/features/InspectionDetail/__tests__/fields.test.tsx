@@ -2,6 +2,7 @@ import { createSignedInPhone } from '@dev/fakes/createSignedInPhone'
 import { buildFieldDefinition, buildInspection, buildSettings, INSPECTION_ID } from '@dev/fakes/recordFactories'
 import type { FieldDefinition, FieldValue } from '@placard/core'
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { router } from 'expo-router'
 
 import { getDraft, saveDraft } from '@/database/queries/drafts'
 import { DRAFT_KEYS } from '@/domain/entities/draftKeys'
@@ -100,6 +101,17 @@ describe('typed input', () => {
     expect(await screen.findByLabelText('Drums on site')).toHaveDisplayValue('1,500')
   })
 
+  test('gives way to a value that was entered on a screen on top', async () => {
+    await renderFields([DRUMS])
+    await typeText('Drums on site', '12')
+    act(() => router.push(`/inspections/${INSPECTION_ID}?tab=fields`))
+    await typeText('Drums on site', '15')
+
+    await pressButton('Back')
+
+    await waitFor(() => expect(screen.getByLabelText('Drums on site')).toHaveDisplayValue('15'))
+  })
+
   test('that is no number replaces the number typed before it with nothing', async () => {
     const phone = await renderFields([DRUMS], 1)
 
@@ -116,6 +128,46 @@ describe('typed input', () => {
 
     expect(await screen.findByText('Type 1500 or 1.5, without the comma.')).toBeOnTheScreen()
     expect(screen.getByText('Hazardous waste · In progress')).toBeOnTheScreen()
+  })
+})
+
+describe('a control', () => {
+  test('for yes or no saves No as false', async () => {
+    const phone = await renderFields([{ ...DRUMS, type: 'bool' }])
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'No' }))
+
+    await waitFor(async () => expect((await readInspection(phone)).fieldValues).toMatchObject([{ value: false }]))
+  })
+
+  test('with many choices saves the one chosen in its sheet', async () => {
+    const phone = await renderFields([{ ...DRUMS, type: 'choice', choices: ['0', '1', '2 to 5', '6 to 20', 'More'] }])
+
+    await pressButton('Drums on site, Choose one')
+    fireEvent.press(screen.getByRole('radio', { name: '6 to 20' }))
+
+    await waitFor(async () => expect((await readInspection(phone)).fieldValues).toMatchObject([{ value: '6 to 20' }]))
+  })
+
+  test('for a date can be cleared', async () => {
+    const phone = await renderFields([{ ...DRUMS, type: 'date', label: 'Last pickup' }], '2027-01-04')
+
+    await pressButton('Clear Last pickup')
+
+    await waitFor(async () => expect((await readInspection(phone)).fieldValues).toMatchObject([{ value: null }]))
+  })
+
+  test('for a CERS field is marked, and grouped after the others', async () => {
+    await renderFields([buildFieldDefinition({ id: 'tons', key: 'tons', label: 'Tons a year', isCers: true }), DRUMS])
+
+    const labels = await screen.findAllByText(/^(Drums on site|Tons a year|CERS.*)$/)
+
+    expect(labels.map(label => [label.props.children].flat()[0])).toEqual([
+      'Drums on site',
+      'CERS reporting',
+      'Tons a year',
+      'CERS'
+    ])
   })
 })
 

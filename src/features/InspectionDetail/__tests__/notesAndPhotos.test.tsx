@@ -3,6 +3,7 @@ import { createSignedInPhone } from '@dev/fakes/createSignedInPhone'
 import { buildInspection, INSPECTION_ID, LIBRARY_ITEM_ID } from '@dev/fakes/recordFactories'
 import { renderApp } from '@dev/jest/render'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { Keyboard } from 'react-native'
 
 import { getDraft } from '@/database/queries/drafts'
 import { DRAFT_KEYS } from '@/domain/entities/draftKeys'
@@ -32,6 +33,18 @@ describe('a note', () => {
 
     expect(await screen.findByTestId('note-card')).toHaveTextContent(/Foreman gave consent.*Dana Okafor.*Pending/)
     expect((await readInspection(phone)).notes).toHaveLength(1)
+  })
+
+  test('leaves the composer empty when closing the keyboard applies an autocorrection', async () => {
+    await renderInspection(NOTES_TAB)
+    await typeText('Add a note', 'Foreman gave consnet')
+    const input = screen.getByLabelText('Add a note')
+    jest.spyOn(Keyboard, 'dismiss').mockImplementationOnce(() => fireEvent.changeText(input, 'Foreman gave consent'))
+
+    await pressButton('Save note')
+
+    await screen.findByTestId('note-card')
+    await waitFor(() => expect(input).toHaveDisplayValue(''))
   })
 
   test('is deleted after a confirmation', async () => {

@@ -72,6 +72,29 @@ describe('Submit', () => {
 
     expect(await screen.findByText(/The note you started/)).toBeOnTheScreen()
   })
+
+  test('warns of a change to a note that was typed but not saved', async () => {
+    await renderInspection('?tab=notes', records)
+    await typeText('Add a note', 'Call the owner')
+    await pressButton('Save note')
+    fireEvent.press(await screen.findByTestId('note-card'))
+    await typeText('Note', 'Call the owner on Friday')
+    fireEvent.press(screen.getByRole('tab', { name: 'Overview' }))
+
+    await pressButton('Submit')
+
+    expect(await screen.findByText(/Your changes to the note from/)).toBeOnTheScreen()
+  })
+})
+
+test('Reassign warns of a note that was typed but not saved', async () => {
+  await renderInspection('?tab=notes')
+  await typeText('Add a note', 'Call the owner')
+  fireEvent.press(screen.getByRole('tab', { name: 'Overview' }))
+
+  await pressButton('Reassign')
+
+  expect(await screen.findByText(/The note you started/)).toBeOnTheScreen()
 })
 
 test('Overview says who had a reassigned inspection and why it moved', async () => {

@@ -88,7 +88,7 @@ export function InspectionActionBar({ detail, isEditable, runIfComplete }: Inspe
           {isEditable ? renderTransition() : null}
         </ActionBar>
       ) : null}
-      {openSheet === 'reassign' ? <ReassignSheet inspectionId={inspectionId} onClose={closeSheet} /> : null}
+      {openSheet === 'reassign' ? <ReassignSheet detail={detail} onClose={closeSheet} /> : null}
       {openSheet === 'submit' ? <SubmitSheet detail={detail} onClose={closeSheet} /> : null}
     </>
   )

@@ -1,6 +1,5 @@
-import { computeScore, formatFormulaResult, getCalendarDate, summarizeViolations } from '@placard/core'
+import { computeScore, formatScore, getCalendarDate, summarizeViolations } from '@placard/core'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
-import PencilLine from 'lucide-react-native/icons/pencil-line'
 import Send from 'lucide-react-native/icons/send'
 import { useState, type ReactElement } from 'react'
 
@@ -23,7 +22,7 @@ import { submitInspection } from '@/domain/useCases/inspections/submitInspection
 import { useAction } from '@/hooks/useAction'
 import { useServices } from '@/services'
 
-import { useUnsavedInputNames } from './useUnsavedInputNames'
+import { UnsavedInputBanner } from './UnsavedInputBanner'
 
 const FOLLOW_UP_OPTIONS = [
   { value: false, label: 'No follow-up' },
@@ -35,7 +34,6 @@ export function SubmitSheet({ detail, onClose }: { detail: InspectionDetail; onC
   const { clock, haptics } = useServices()
   const today = getCalendarDate(clock.now(), settings.agency.timeZone)
   const submit = useAction(submitInspection)
-  const unsavedInputNames = useUnsavedInputNames(inspection.id)
   const [followUpDate, setFollowUpDate] = useState<string | null>(null)
   const suggestedDate = getFollowUpDate(inspection.violations, today)
   const score = computeScore(getInspectionFields(detail))
@@ -57,20 +55,10 @@ export function SubmitSheet({ detail, onClose }: { detail: InspectionDetail; onC
     >
       <Text weight={600}>{summarizeViolations(inspection.violations)}</Text>
       <RowGroup>
-        {score === null ? null : (
-          <ValueRow label="Score" value={formatFormulaResult({ kind: 'value', value: score })} />
-        )}
+        {score === null ? null : <ValueRow label="Score" value={formatScore(score)} />}
         <ValueRow label="Signature" value={describeSignature(inspection.signature)} />
       </RowGroup>
-      {unsavedInputNames.length > 0 ? (
-        <Banner
-          variant="card"
-          tone="warning"
-          icon={PencilLine}
-          title="Not saved, so left out"
-          message={unsavedInputNames.join('\n')}
-        />
-      ) : null}
+      <UnsavedInputBanner inspection={inspection} />
       {suggestedDate ? (
         <Field label="Come back to check the corrections?">
           <SegmentedControl

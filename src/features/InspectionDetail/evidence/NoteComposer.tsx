@@ -31,10 +31,10 @@ export function NoteComposer({ inspectionId }: { inspectionId: string }): ReactE
   }
 
   function saveDraftAsNote(note: NoteDraft): void {
+    // Before the draft is cleared: on blur, iOS applies a pending autocorrection, which would bring the text back.
+    Keyboard.dismiss()
     save.run({ inspectionId, ...note }, () => {
-      // Text that was typed while saving stays, and saving it updates the same note.
-      setDraft(current => (current?.text === note.text ? null : current))
-      Keyboard.dismiss()
+      setDraft(() => null)
       haptics.play('success')
     })
   }

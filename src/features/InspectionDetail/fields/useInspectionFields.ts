@@ -7,6 +7,7 @@ import {
   type FormulaFieldResult,
   type InspectionFields
 } from '@placard/core'
+import { useFocusEffect } from 'expo-router'
 import debounce from 'lodash/debounce'
 import { useCallback, useEffect, useMemo } from 'react'
 
@@ -39,7 +40,7 @@ export type InspectionFieldsForm = {
 export function useInspectionFields({ detail, isEditable }: InspectionProps): InspectionFieldsForm {
   const { id: inspectionId, status, score } = detail.inspection
   const { appLifecycle } = useServices()
-  const { draft, setDraft } = useDraft<FieldInputs>(DRAFT_KEYS.fields(inspectionId))
+  const { draft, setDraft, reloadDraft } = useDraft<FieldInputs>(DRAFT_KEYS.fields(inspectionId))
   const { mutateAsync } = useLocalMutation(saveFieldDraft)
 
   const save = useCallback(
@@ -54,14 +55,16 @@ export function useInspectionFields({ detail, isEditable }: InspectionProps): In
     if (draft) saveAfterPause()
   }, [draft, saveAfterPause])
 
-  useEffect(() => {
-    const unsubscribe = appLifecycle.subscribe(() => saveAfterPause.flush())
+  useEffect(() => appLifecycle.subscribe(() => saveAfterPause.flush()), [appLifecycle, saveAfterPause])
 
-    return () => {
-      unsubscribe()
-      saveAfterPause.flush()
-    }
-  }, [appLifecycle, saveAfterPause])
+  // A screen on top can open the same inspection and change a value, which the text typed here would then hide.
+  useFocusEffect(
+    useCallback(() => {
+      reloadDraft()
+
+      return () => saveAfterPause.flush()
+    }, [reloadDraft, saveAfterPause])
+  )
 
   const storedFields = getInspectionFields(detail)
   const inputs = (isEditable && draft) || {}

@@ -13,7 +13,7 @@ export function SeverityCounts({ violations }: { violations: Violation[] }): Rea
   const citedViolations = violations.filter(isCitedViolation)
 
   return (
-    <Row isWrapping>
+    <Row isWrapping testID="severity-counts">
       {SEVERITIES_DESCENDING.map(severity => (
         <Card key={severity} style={styles.tile}>
           <View accessible>

@@ -185,6 +185,20 @@ describe('MapScreen parcels', () => {
     expect(screen.getByText('Parcel 012-340-07')).toBeOnTheScreen()
   })
 
+  test('draws the address points of the visible area at a high zoom', async () => {
+    const { api } = await openMap({ sites }, { isOnline: true })
+    const point = {
+      type: 'Feature',
+      geometry: { type: 'Point', coordinates: [-121.5, 38.5] },
+      properties: { number: '410' }
+    }
+    api.enqueueResponses('GET /address-points', { status: 200, body: { type: 'FeatureCollection', features: [point] } })
+
+    emitMapEvent('viewportChange', { ...STREET_VIEWPORT, zoom: 18 })
+
+    await waitFor(() => expect(getMapProps().addressPoints?.features).toEqual([point]))
+  })
+
   test('removes the parcels when their switch is turned off', async () => {
     await openMap({ sites })
     emitMapEvent('viewportChange', STREET_VIEWPORT)

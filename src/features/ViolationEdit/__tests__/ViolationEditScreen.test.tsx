@@ -91,6 +91,34 @@ test('after the app is killed, the Violations tab leads back to the unsaved text
   expect(await screen.findByDisplayValue('Two open drums')).toBeOnTheScreen()
 })
 
+test('the Violations tab counts the cited violations by severity', async () => {
+  await renderInspection(VIOLATIONS_TAB)
+  await openEditor()
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Critical' }))
+  await pressButton('Save violation')
+
+  await screen.findByTestId('violation-card')
+  expect(screen.getByTestId('severity-counts')).toHaveTextContent('1Critical0Major0Minor')
+})
+
+test('a photo that the inspection already has can be linked', async () => {
+  const phone = await renderInspection('?tab=notes')
+  await pressButton('Take a photo')
+  await screen.findByTestId('photo-card')
+  fireEvent.press(screen.getByRole('tab', { name: 'Violations' }))
+  await openEditor()
+
+  await pressButton('Link or unlink photos')
+  fireEvent.press(screen.getByRole('checkbox', { name: /Photo from/ }))
+  await pressButton('Done')
+  await pressButton('Save violation')
+
+  await screen.findByTestId('violation-card')
+  const { photos, violations } = await readInspection(phone)
+  expect(violations).toMatchObject([{ photoIds: [photos[0]?.id] }])
+})
+
 test('deleting a violation restores the score', async () => {
   await renderInspection(VIOLATIONS_TAB)
   await openEditor()
