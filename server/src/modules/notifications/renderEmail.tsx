@@ -87,10 +87,10 @@ export async function renderEmail(
   content: EmailContent,
   envelope: Envelope
 ): Promise<{ subject: string; html: string; text: string }> {
-  const document = await (<EmailDocument content={content} envelope={envelope} />)
+  const document = <EmailDocument content={content} envelope={envelope} />
   return {
     subject: content.subject,
-    html: `<!doctype html>${document.toString()}`,
+    html: `<!doctype html>${await document}`,
     text: renderText(content, envelope)
   }
 }
