@@ -18,10 +18,13 @@ export function createApiRouter(): OpenAPIHono {
 }
 
 export function limitBodySize(maxByteCount: number = MAX_JSON_BODY_BYTES): MiddlewareHandler<{ Variables: object }> {
-  return bodyLimit({
+  const limitBody = bodyLimit({
     maxSize: maxByteCount,
     onError: () => {
       throw new ApiError('payload_too_large', `The request body exceeds ${maxByteCount} bytes`)
     }
   })
+  // `bodyLimit` wraps every body in a web stream, which is slow to read. Node reads no more than the declared length.
+  return (context, next) =>
+    Number(context.req.header('Content-Length')) <= maxByteCount ? next() : limitBody(context, next)
 }

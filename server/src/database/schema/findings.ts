@@ -24,9 +24,10 @@ export const correctionSourceEnum = pgEnum('correction_source', CORRECTION_SOURC
 export const signatureOutcomeEnum = pgEnum('signature_outcome', SIGNATURE_OUTCOMES)
 
 // Drizzle's jsonb column parses a stored string a second time, which would turn the text "12" into a number.
-const jsonScalar = customType<{ data: FieldValue; driverData: string }>({
+const jsonScalar = customType<{ data: FieldValue; driverData: string | null }>({
   dataType: () => 'jsonb',
-  toDriver: value => JSON.stringify(value)
+  // Only a prepared query passes null to this function.
+  toDriver: value => (value === null ? null : JSON.stringify(value))
 })
 
 /** The user who last wrote the row. */

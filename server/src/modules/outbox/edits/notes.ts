@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm'
 import { definePreparedQuery } from '../../../database/connection'
 import { notes } from '../../../database/schema'
+import { selectExcluded } from '../../../database/selectExcluded'
 import { createPlaceholders } from '../../../database/sqlHelpers'
 import { ApiError } from '../../../errors'
 import type { EditContext } from '../editContext'
@@ -12,7 +13,7 @@ const upsertNote = definePreparedQuery(connection =>
     .values(createPlaceholders('id', 'inspectionId', 'authorId', 'text', 'createdAt'))
     .onConflictDoUpdate({
       target: notes.id,
-      set: { text: sql`excluded.text`, authorId: sql`excluded.author_id` },
+      set: selectExcluded('text', 'authorId'),
       setWhere: eq(notes.inspectionId, sql`excluded.inspection_id`)
     })
     .prepare('upsert_note')

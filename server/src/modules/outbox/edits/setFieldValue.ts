@@ -1,10 +1,31 @@
 import { isValidFieldValue, type FieldEntity } from '@placard/core'
-import { and, eq } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
+import { definePreparedQuery } from '../../../database/connection'
 import { fieldDefinitions, fieldValues, violations } from '../../../database/schema'
+import { selectExcluded } from '../../../database/selectExcluded'
+import { createPlaceholders } from '../../../database/sqlHelpers'
 import { ApiError } from '../../../errors'
 import type { EditContext } from '../editContext'
 import type { OutboxPayload } from '../schemas'
 import { removeOutdatedSignature } from './signatures'
+
+const selectDefinition = definePreparedQuery(connection =>
+  connection
+    .select()
+    .from(fieldDefinitions)
+    .where(
+      and(eq(fieldDefinitions.id, sql.placeholder('defId')), eq(fieldDefinitions.agencyId, sql.placeholder('agencyId')))
+    )
+    .prepare('select_field_definition')
+)
+
+const upsertValue = definePreparedQuery(connection =>
+  connection
+    .insert(fieldValues)
+    .values(createPlaceholders('defId', 'recordId', 'inspectionId', 'value', 'authorId'))
+    .onConflictDoUpdate({ target: [fieldValues.defId, fieldValues.recordId], set: selectExcluded('value', 'authorId') })
+    .prepare('upsert_field_value')
+)
 
 async function isEditableRecord(
   { transaction, inspection }: EditContext,
@@ -26,10 +47,7 @@ export async function setFieldValue(
   { defId, recordId, value }: OutboxPayload<'set_field_value'>
 ): Promise<void> {
   const { transaction, user, inspection } = context
-  const [definition] = await transaction
-    .select()
-    .from(fieldDefinitions)
-    .where(and(eq(fieldDefinitions.id, defId), eq(fieldDefinitions.agencyId, inspection.agencyId)))
+  const [definition] = await selectDefinition(transaction).execute({ defId, agencyId: inspection.agencyId })
   if (!definition) throw new ApiError('unknown_reference', `defId ${defId} is not a field of this agency`)
   if (!(await isEditableRecord(context, definition.entity, recordId))) {
     throw new ApiError(
@@ -42,9 +60,6 @@ export async function setFieldValue(
     throw new ApiError('invalid_field_value', `value is not valid for the ${definition.type} field ${definition.key}`)
   }
 
-  await transaction
-    .insert(fieldValues)
-    .values({ defId, recordId, inspectionId: inspection.id, value, authorId: user.id })
-    .onConflictDoUpdate({ target: [fieldValues.defId, fieldValues.recordId], set: { value, authorId: user.id } })
+  await upsertValue(transaction).execute({ defId, recordId, inspectionId: inspection.id, value, authorId: user.id })
   await removeOutdatedSignature(context, { kind: 'set_field_value', definition })
 }

@@ -1,9 +1,29 @@
 import { isReportEdit, type InspectionEdit } from '@placard/core'
-import { eq } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
+import { definePreparedQuery } from '../../../database/connection'
 import { signatures } from '../../../database/schema'
+import { selectExcluded } from '../../../database/selectExcluded'
+import { createPlaceholders } from '../../../database/sqlHelpers'
 import { ApiError } from '../../../errors'
 import type { EditContext } from '../editContext'
 import type { OutboxPayload } from '../schemas'
+
+const SIGNATURE_COLUMNS = ['outcome', 'signerName', 'signerTitle', 'path', 'signedAt', 'authorId'] as const
+
+const upsertSignature = definePreparedQuery(connection =>
+  connection
+    .insert(signatures)
+    .values(createPlaceholders('inspectionId', ...SIGNATURE_COLUMNS))
+    .onConflictDoUpdate({ target: signatures.inspectionId, set: selectExcluded(...SIGNATURE_COLUMNS) })
+    .prepare('upsert_signature')
+)
+
+const deleteSignatureRow = definePreparedQuery(connection =>
+  connection
+    .delete(signatures)
+    .where(eq(signatures.inspectionId, sql.placeholder('inspectionId')))
+    .prepare('delete_signature')
+)
 
 export async function saveSignature(
   { transaction, user, inspection }: EditContext,
@@ -15,15 +35,16 @@ export async function saveSignature(
       `path must be given when outcome is signed and only then; outcome is ${payload.outcome}`
     )
   }
-  const values = { ...payload, signedAt: new Date(payload.signedAt), authorId: user.id }
-  await transaction
-    .insert(signatures)
-    .values({ ...values, inspectionId: inspection.id })
-    .onConflictDoUpdate({ target: signatures.inspectionId, set: values })
+  await upsertSignature(transaction).execute({
+    ...payload,
+    inspectionId: inspection.id,
+    signedAt: new Date(payload.signedAt),
+    authorId: user.id
+  })
 }
 
 export async function deleteSignature({ transaction, inspection }: EditContext): Promise<void> {
-  await transaction.delete(signatures).where(eq(signatures.inspectionId, inspection.id))
+  await deleteSignatureRow(transaction).execute({ inspectionId: inspection.id })
 }
 
 /** A signature stands only under the report that the person saw. */
