@@ -1,7 +1,8 @@
-import { getTableColumns, sql } from 'drizzle-orm'
-import { toSnakeCase } from 'drizzle-orm/casing'
+import { getTableColumns } from 'drizzle-orm'
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core'
 import type { Transaction } from '../../../database/connection'
+import { selectExcluded } from '../../../database/selectExcluded'
+import { selectJsonRows } from '../../../database/selectJsonRows'
 import { createFileError } from '../importErrors'
 import type { RecordCounts } from '../importTypes'
 import type { ImportContext, Numbered } from './importer'
@@ -9,7 +10,7 @@ import type { ImportContext, Numbered } from './importer'
 // Sites, library items, inspections and schedules are compared in memory. Map layers are staged in PostgreSQL.
 
 const MAX_ROW_COUNT = 1_000_000
-/** Keeps a statement under PostgreSQL's limit of 65,535 parameters. */
+/** Bounds the size of a statement's JSON parameter. */
 const ROWS_PER_STATEMENT = 1000
 const MAX_LISTED_ROW_NUMBER_COUNT = 5
 
@@ -84,13 +85,11 @@ export async function saveRows<Table extends PgTable & { id: PgColumn }>(
   table: Table,
   rows: Table['$inferInsert'][]
 ): Promise<void> {
-  const set = Object.fromEntries(
-    Object.keys(getTableColumns(table)).map(key => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`])
-  )
+  const set = selectExcluded(...Object.keys(getTableColumns(table)))
   for (let offset = 0; offset < rows.length; offset += ROWS_PER_STATEMENT) {
     await transaction
       .insert<PgTable>(table)
-      .values(rows.slice(offset, offset + ROWS_PER_STATEMENT))
+      .select(selectJsonRows(table, rows.slice(offset, offset + ROWS_PER_STATEMENT)))
       .onConflictDoUpdate({ target: table.id, set })
   }
 }
