@@ -55,6 +55,6 @@ const useStyles = createStyles(colors => ({
   },
   column: { ...CONTENT_COLUMN, gap: SPACING.md, maxWidth: 520, padding: SPACING.xl },
   name: { fontSize: 40, lineHeight: 48, marginTop: SPACING.xs },
-  tagline: { fontSize: 18, lineHeight: 26 },
+  tagline: { fontSize: 18, lineHeight: 26, maxWidth: 360 },
   panel: { backgroundColor: colors.surface, borderTopColor: colors.border, borderTopWidth: 1 }
 }))
