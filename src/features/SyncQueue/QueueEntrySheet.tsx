@@ -4,6 +4,7 @@ import { Image } from 'expo-image'
 import { useRouter } from 'expo-router'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Clock from 'lucide-react-native/icons/clock'
+import Info from 'lucide-react-native/icons/info'
 import Share from 'lucide-react-native/icons/share'
 import type { ReactElement } from 'react'
 
@@ -20,8 +21,10 @@ import { formatDate, formatTime, formatTimestamp, joinParts } from '@/utils/form
 
 import { describeDelay } from './queueEntryDisplay'
 
+type QueueEntrySheetProps = { entry: QueueEntry; isQueued: boolean; onClose: () => void }
+
 /** The whole content of one unsynced change, to read or share. */
-export function QueueEntrySheet({ entry, onClose }: { entry: QueueEntry; onClose: () => void }): ReactElement {
+export function QueueEntrySheet({ entry, isQueued, onClose }: QueueEntrySheetProps): ReactElement {
   const styles = useStyles()
   const router = useRouter()
   const { clock, fileStore, sharing } = useServices()
@@ -53,13 +56,23 @@ export function QueueEntrySheet({ entry, onClose }: { entry: QueueEntry; onClose
         </Row>
       }
     >
-      <Banner
-        variant="card"
-        tone={hasFailed ? 'danger' : 'neutral'}
-        icon={hasFailed ? CircleAlert : Clock}
-        title={hasFailed ? 'Not synced' : 'Waiting to sync'}
-        message={describeDelay(entry, clock.now()) ?? 'It is safe on this phone.'}
-      />
+      {isQueued ? (
+        <Banner
+          variant="card"
+          tone={hasFailed ? 'danger' : 'neutral'}
+          icon={hasFailed ? CircleAlert : Clock}
+          title={hasFailed ? 'Not synced' : 'Waiting to sync'}
+          message={describeDelay(entry, clock.now()) ?? 'It is safe on this phone.'}
+        />
+      ) : (
+        <Banner
+          variant="card"
+          tone="neutral"
+          icon={Info}
+          title="No longer waiting"
+          message="Open the inspection to see where it stands."
+        />
+      )}
       {photoUri ? (
         <Image source={photoUri} accessibilityLabel={content || 'Photo'} contentFit="contain" style={styles.photo} />
       ) : null}

@@ -11,23 +11,22 @@ import { useSyncActions } from '@/hooks/useSyncStatus'
 import { formatNumber } from '@/utils/format'
 
 import { FailedEntryCard } from './FailedEntryCard'
-import { QueueEntrySheet } from './QueueEntrySheet'
 import { WaitingEntryRow } from './WaitingEntryRow'
 
 /** A long backlog is shown in pages, which keeps the settings below it within reach. */
 const PAGE_SIZE = 20
 
-export function QueueSections({ entries }: { entries: QueueEntry[] }): ReactElement {
+type QueueSectionsProps = { entries: QueueEntry[]; onOpenEntry: (entry: QueueEntry) => void }
+
+export function QueueSections({ entries, onOpenEntry }: QueueSectionsProps): ReactElement {
   const { retryAll } = useSyncActions()
   const retry = useMutation({ mutationFn: retryAll })
-  const [openEntryId, setOpenEntryId] = useState<string | null>(null)
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE)
 
   const [failedEntries, waitingEntries] = partition(entries, entry => entry.syncState === 'error')
   const visibleFailedEntries = failedEntries.slice(0, visibleCount)
   const visibleWaitingEntries = waitingEntries.slice(0, visibleCount - visibleFailedEntries.length)
   const hiddenCount = entries.length - visibleCount
-  const openEntry = entries.find(entry => entry.id === openEntryId)
 
   return (
     <>
@@ -48,14 +47,14 @@ export function QueueSections({ entries }: { entries: QueueEntry[] }): ReactElem
         />
       ) : null}
       {visibleFailedEntries.map(entry => (
-        <FailedEntryCard key={entry.id} entry={entry} onOpen={() => setOpenEntryId(entry.id)} />
+        <FailedEntryCard key={entry.id} entry={entry} onOpen={() => onOpenEntry(entry)} />
       ))}
       {visibleWaitingEntries.length > 0 ? (
         <>
           <SectionLabel label="Waiting" />
           <RowGroup>
             {visibleWaitingEntries.map(entry => (
-              <WaitingEntryRow key={entry.id} entry={entry} onOpen={() => setOpenEntryId(entry.id)} />
+              <WaitingEntryRow key={entry.id} entry={entry} onOpen={() => onOpenEntry(entry)} />
             ))}
           </RowGroup>
         </>
@@ -68,7 +67,6 @@ export function QueueSections({ entries }: { entries: QueueEntry[] }): ReactElem
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       ) : null}
-      {openEntry ? <QueueEntrySheet entry={openEntry} onClose={() => setOpenEntryId(null)} /> : null}
     </>
   )
 }

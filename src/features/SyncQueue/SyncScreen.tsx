@@ -2,19 +2,20 @@ import { formatCount } from '@placard/core'
 import { useIsFocused } from 'expo-router'
 import CloudCheck from 'lucide-react-native/icons/cloud-check'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 
 import { EmptyState, ErrorState } from '@/components/EmptyState'
 import { IconButton } from '@/components/IconButton'
 import { Screen, ScreenScrollView } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { SkeletonList } from '@/components/Skeleton'
-import { listQueueEntries } from '@/database/queries/queueEntries'
+import { listQueueEntries, type QueueEntry } from '@/database/queries/queueEntries'
 import { useLocalQuery } from '@/hooks/useLocalQuery'
 import { useSyncStatus } from '@/hooks/useSyncStatus'
 import { joinParts } from '@/utils/format'
 
 import { PhoneSection } from './PhoneSection'
+import { QueueEntrySheet } from './QueueEntrySheet'
 import { QueueSections } from './QueueSections'
 import { SyncBanner } from './SyncBanner'
 import { useLastSyncedText } from './useLastSyncedText'
@@ -31,6 +32,9 @@ export function SyncScreen(): ReactElement {
   const lastSyncedText = useLastSyncedText()
   const { isRefreshing, refresh } = useManualSync()
   const refreshControl = useSyncRefreshControl()
+  // The sheet outlives its entry: iOS cannot dismiss a modal while the share sheet is presented on top of it.
+  const [openedEntry, setOpenedEntry] = useState<QueueEntry | null>(null)
+  const queuedEntry = entries?.find(entry => entry.id === openedEntry?.id)
   const waitingText = entries?.length ? `${formatCount(entries.length, 'change')} waiting` : null
 
   return (
@@ -46,7 +50,7 @@ export function SyncScreen(): ReactElement {
       {entries ? (
         <ScreenScrollView refreshControl={refreshControl}>
           {entries.length > 0 ? (
-            <QueueSections entries={entries} />
+            <QueueSections entries={entries} onOpenEntry={setOpenedEntry} />
           ) : (
             <EmptyState
               icon={CloudCheck}
@@ -60,6 +64,13 @@ export function SyncScreen(): ReactElement {
       ) : null}
       {!entries && isError ? <ErrorState title="Your changes didn’t load" onRetry={() => void refetch()} /> : null}
       {!entries && !isError ? <SkeletonList rowCount={3} /> : null}
+      {openedEntry ? (
+        <QueueEntrySheet
+          entry={queuedEntry ?? openedEntry}
+          isQueued={queuedEntry !== undefined}
+          onClose={() => setOpenedEntry(null)}
+        />
+      ) : null}
     </Screen>
   )
 }

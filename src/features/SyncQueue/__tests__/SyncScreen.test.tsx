@@ -3,7 +3,7 @@ import { createSignedInPhone, type SignedInPhone } from '@dev/fakes/createSigned
 import { INSPECTION_ID } from '@dev/fakes/recordFactories'
 import { buildErrorResponse, buildSuccessResponse, createMockApi } from '@dev/jest/createMockApi'
 import { renderApp } from '@dev/jest/render'
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { countOutboxItems, listInspectionItems, updateUploadStatus } from '@/database/queries/outbox'
 import type { UploadStatus } from '@/domain/entities/outbox'
@@ -58,6 +58,18 @@ describe('the Sync Queue', () => {
     expect(await screen.findByRole('button', { name: /Note/ })).toHaveTextContent(
       'NoteAlder Plating Works · 9:12 AMPending'
     )
+  })
+
+  it('keeps an opened change on screen when it uploads', async () => {
+    const { services } = await createPhoneWithNote()
+    createMockApi()
+    renderApp(services, '/sync')
+    await pressButton(/Note/)
+
+    await act(async () => services.device.setState({ isOnline: true }))
+
+    expect(await screen.findByText('No longer waiting')).toBeOnTheScreen()
+    expect(screen.getByText(NOTE.text)).toBeOnTheScreen()
   })
 
   it('counts the waiting changes on the tab', async () => {
