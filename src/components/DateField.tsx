@@ -23,7 +23,6 @@ type DateFieldProps = FieldProps & {
   onClear?: () => void
   minimumDate?: string
   maximumDate?: string
-  isDisabled?: boolean
   /** Shown beside the date, such as chips with quick choices. */
   children?: ReactNode
 }
@@ -34,7 +33,6 @@ export function DateField({
   onClear,
   minimumDate,
   maximumDate,
-  isDisabled,
   children,
   ...fieldProps
 }: DateFieldProps): ReactElement {
@@ -42,22 +40,14 @@ export function DateField({
   const inputStyles = useInputStyles()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const { label, error } = fieldProps
-  const text = value ? formatDate(value) : isDisabled ? 'No date' : 'Choose a date'
+  const text = value ? formatDate(value) : 'Choose a date'
 
   return (
     <Field {...fieldProps}>
       <Row isWrapping>
-        <Row
-          style={[
-            inputStyles.frame,
-            styles.frame,
-            isDisabled && inputStyles.readOnly,
-            Boolean(error) && inputStyles.invalid
-          ]}
-        >
+        <Row style={[inputStyles.frame, styles.frame, Boolean(error) && inputStyles.invalid]}>
           <Touchable
             aria-label={`${label}, ${text}`}
-            disabled={isDisabled}
             onPress={() => {
               Keyboard.dismiss()
               setIsPickerOpen(true)
@@ -67,7 +57,7 @@ export function DateField({
             <Icon icon={Calendar} color="textSecondary" size={18} />
             <Text color={value ? 'text' : 'textSecondary'}>{text}</Text>
           </Touchable>
-          {value && onClear && !isDisabled ? (
+          {value && onClear ? (
             <IconButton icon={X} label={`Clear ${label}`} onPress={onClear} style={styles.clear} />
           ) : null}
         </Row>
@@ -97,7 +87,6 @@ function clampDate(date: string, minimumDate = date, maximumDate = date): string
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1 },
-  // A read-only date stays at full opacity, so that it can be read.
-  button: { alignItems: 'center', flexDirection: 'row', flexGrow: 1, gap: 8, marginVertical: -1, opacity: 1 },
+  button: { alignItems: 'center', flexDirection: 'row', flexGrow: 1, gap: 8, marginVertical: -1 },
   clear: { marginHorizontal: -12, marginVertical: -1 }
 })

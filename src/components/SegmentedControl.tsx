@@ -18,7 +18,6 @@ type SegmentedControlProps<Value> = {
   onChange: (value: Value) => void
   hasCheckMark?: boolean
   hasError?: boolean
-  isDisabled?: boolean
 }
 
 export function SegmentedControl<Value extends string | number | boolean>({
@@ -27,8 +26,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
   value,
   onChange,
   hasCheckMark,
-  hasError,
-  isDisabled
+  hasError
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles()
   const colors = useColors()
@@ -43,7 +41,6 @@ export function SegmentedControl<Value extends string | number | boolean>({
             role="radio"
             aria-checked={isSelected}
             aria-label={option.label}
-            disabled={isDisabled}
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
@@ -77,8 +74,8 @@ const useStyles = createStyles(colors => ({
     maxWidth: '100%',
     padding: SPACING.sm
   },
-  // The padding gives back the extra border width, so that selecting moves nothing. A read-only choice stays opaque.
-  selected: { borderWidth: 2, opacity: 1, padding: SPACING.sm - 1 },
+  // The padding gives back the extra border width, so that selecting moves nothing.
+  selected: { borderWidth: 2, padding: SPACING.sm - 1 },
   invalid: { borderColor: colors.danger },
   label: { flexShrink: 1 }
 }))

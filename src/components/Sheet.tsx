@@ -10,6 +10,7 @@ import { CONTENT_COLUMN, SCRIM_COLOR } from '@/constants/theme'
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight'
 import { createStyles } from '@/hooks/useTheme'
 
+import { useConfirm } from './ConfirmDialog'
 import { IconButton } from './IconButton'
 import { Row } from './Row'
 import { Text } from './Text'
@@ -17,11 +18,19 @@ import { Text } from './Text'
 /** The drag handle, and the strip of the screen that stays visible above the sheet. */
 const TOP_CLEARANCE = 48
 
+const DISCARD_CONFIRMATION = {
+  title: 'Discard your changes?',
+  message: 'What you entered here isn’t saved yet.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true
+}
+
 type SheetProps = {
   title: string
   subtitle?: string
   onClose: () => void
-  /** While true, only the Close button and Android's back close the sheet, so that a stray touch loses no input. */
+  /** While true, a drag or a press on the backdrop does nothing, and the Close button and Android's back ask first. */
   hasUnsavedInput?: boolean
   /** Stays below the scrolling content. */
   footer?: ReactNode
@@ -35,7 +44,12 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput, footer, child
   const sheetRef = useRef<BottomSheet>(null)
   const maxHeight = useWindowDimensions().height - insets.top - TOP_CLEARANCE
   const keyboardHeight = useKeyboardHeight()
-  const closeSheet = () => sheetRef.current?.close()
+  const { confirm, confirmDialog } = useConfirm()
+
+  async function confirmAndClose(): Promise<void> {
+    if (!hasUnsavedInput || (await confirm(DISCARD_CONFIRMATION))) sheetRef.current?.close()
+  }
+  const closeSheet = () => void confirmAndClose()
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -97,6 +111,7 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput, footer, child
           </BottomSheetView>
         </BottomSheet>
       </GestureHandlerRootView>
+      {confirmDialog}
     </Modal>
   )
 }

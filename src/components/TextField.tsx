@@ -59,7 +59,7 @@ export function TextField({
           inputStyles.frame,
           inputStyles.text,
           props.multiline && styles.multiline,
-          props.readOnly ? inputStyles.readOnly : isFocused && inputStyles.focused,
+          isFocused && inputStyles.focused,
           Boolean(error) && inputStyles.invalid,
           style
         ]}

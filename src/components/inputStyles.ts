@@ -15,7 +15,6 @@ export const useInputStyles = createStyles(colors => ({
   },
   focused: { borderColor: colors.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
   invalid: { borderColor: colors.danger, boxShadow: `inset 0 0 0 1px ${colors.danger}` },
-  readOnly: { backgroundColor: colors.surfaceMuted, borderColor: colors.border },
   text: {
     color: colors.text,
     fontFamily: FONT_FAMILIES[400],

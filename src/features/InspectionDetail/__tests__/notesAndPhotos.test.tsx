@@ -47,6 +47,20 @@ describe('a note', () => {
     await waitFor(() => expect(input).toHaveDisplayValue(''))
   })
 
+  test('reopens with its saved text after a change is discarded', async () => {
+    await renderInspection(NOTES_TAB)
+    await typeText('Add a note', 'Gate code 4411')
+    await pressButton('Save note')
+    fireEvent.press(await screen.findByTestId('note-card'))
+    await typeText('Note', 'Gate')
+
+    await pressButton('Close')
+    await pressButton('Discard')
+
+    fireEvent.press(screen.getByTestId('note-card'))
+    await waitFor(() => expect(screen.getByLabelText('Note')).toHaveDisplayValue('Gate code 4411'))
+  })
+
   test('is deleted after a confirmation', async () => {
     await renderInspection(NOTES_TAB)
     await typeText('Add a note', 'Wrong site.')

@@ -1,7 +1,7 @@
 import { createSignedInPhone, type SignedInPhone } from '@dev/fakes/createSignedInPhone'
 import { INSPECTION_ID } from '@dev/fakes/recordFactories'
 import { renderApp } from '@dev/jest/render'
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native'
 
 import { getInspectionWithSite } from '@/database/queries/inspections'
 import type { Inspection, SyncPage } from '@/domain/entities/records'
@@ -27,7 +27,7 @@ export async function readInspection({ dependencies }: SignedInPhone): Promise<I
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }))
+  await fireEventAsync.press(await screen.findByRole('button', { name }))
 }
 
 export async function typeText(label: string, text: string): Promise<void> {

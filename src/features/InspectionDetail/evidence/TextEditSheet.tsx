@@ -21,7 +21,7 @@ type TextEditSheetProps = {
   secondaryAction?: ReactNode
 }
 
-/** Edits one text. Closing the sheet keeps what was typed for the next time it opens. */
+/** Edits one text. If the app is killed, what was typed is there the next time the sheet opens. */
 export function TextEditSheet({
   title,
   label,
@@ -46,7 +46,7 @@ export function TextEditSheet({
     <Sheet
       title={title}
       hasUnsavedInput={text !== savedText}
-      onClose={onClose}
+      onClose={finish}
       footer={
         <Row isWrapping>
           {secondaryAction}

@@ -2,7 +2,8 @@ import { createSignedInPhone, type SignedInPhone } from '@dev/fakes/createSigned
 import { buildInspector, buildSettings, INSPECTION_ID, USER_ID } from '@dev/fakes/recordFactories'
 import { createMockApi } from '@dev/jest/createMockApi'
 import { renderApp } from '@dev/jest/render'
-import { fireEvent, screen, within } from '@testing-library/react-native'
+import { fireEvent, fireEventAsync, screen, within } from '@testing-library/react-native'
+import { Modal } from 'react-native'
 
 import { listInspectionItems } from '@/database/queries/outbox'
 
@@ -67,6 +68,16 @@ describe('ReassignSheet', () => {
     await openSheet()
 
     expect(screen.getByRole('button', { name: 'Choose an inspector' })).toBeDisabled()
+  })
+
+  it("asks before Android's back drops a typed reason", async () => {
+    await openSheet()
+    fireEvent.changeText(screen.getByLabelText('Reason'), 'Called to a spill.')
+
+    await fireEventAsync(screen.UNSAFE_getByType(Modal), 'requestClose')
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Keep editing' }))
+
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Called to a spill.')
   })
 
   it('queues one reassignment with its reason after a double tap', async () => {
