@@ -25,6 +25,6 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  // The first test of a file also transforms React Native, which takes most of this on a cold cache.
-  testTimeout: 60_000
+  // On a cold cache, the first test that renders the app also transforms it and React Native.
+  testTimeout: 300_000
 }

@@ -22,6 +22,7 @@ const PHOTO_SIZE = 56
 type ViolationCardProps = {
   /** `correctedOn` exists only on a violation of an earlier inspection. */
   violation: Omit<PastViolation, 'correctedOn'> & { correctedOn?: string | null }
+  /** They do not open the viewer, where an owner who holds the phone to sign could reach unlinked photos. */
   photos?: LocalPhoto[]
   fields?: ReportDetail[]
   /** Follows the severity and status badges. */
@@ -87,7 +88,7 @@ export function ViolationCard({
       {photos.length > 0 || dueDate ? (
         <Row isWrapping>
           {photos.map(photo => (
-            <PhotoThumbnail key={photo.id} photo={photo} size={PHOTO_SIZE} isPressable={!onPress} />
+            <PhotoThumbnail key={photo.id} photo={photo} size={PHOTO_SIZE} />
           ))}
           {dueDate ? (
             <Row style={[styles.shrinking, photos.length > 0 && styles.trailing]}>
