@@ -43,7 +43,7 @@ ${TONE_CSS}
   }
 }
 
-.description-list { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 11rem), 1fr)); gap: var(--space-md) var(--space-lg); }
+.description-list { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, clamp(9rem, 40%, 11rem)), 1fr)); gap: var(--space-md) var(--space-lg); }
 
 .dialog { width: min(30rem, 100% - 2 * var(--space-lg)); padding: var(--space-xl); border-radius: var(--radius-sheet); color: inherit; font: var(--font-body); text-align: left; white-space: normal; box-shadow: 0 16px 48px rgb(0 0 0 / 30%); }
 .dialog::backdrop { background: rgb(16 21 31 / 55%); }
