@@ -22,6 +22,10 @@ export type FakeDeviceSettings = {
   position: Coordinates | null
   /** When true, there is no recent position and a fix never arrives. */
   isPositionStalled: boolean
+  /** In the preview, a SQLite table whose reads never finish. */
+  stalledTable: string | null
+  /** In the preview, a SQLite table whose reads fail. */
+  failingTable: string | null
 }
 
 /** What lasts for one launch: inputs that the app consumes, and a record of its output. */
@@ -55,7 +59,9 @@ export const DEFAULT_DEVICE_SETTINGS: FakeDeviceSettings = {
   locationPermission: 'granted',
   locationPromptAnswer: 'granted',
   position: { lat: 39.0459, lon: -121.7016 },
-  isPositionStalled: false
+  isPositionStalled: false,
+  stalledTable: null,
+  failingTable: null
 }
 
 export function createFakeDevice(initialState: Partial<FakeDeviceState> = {}): FakeDevice {

@@ -25,9 +25,8 @@ const SECTIONS = {
 
 test.describe.configure({ timeout: 600_000 })
 
-async function capture(page: Page, name: string): Promise<void> {
-  await page.waitForLoadState()
-  await captureWebPage(page, `back-office-${name}`)
+function capture(page: Page, name: string): Promise<void> {
+  return captureWebPage(page, `back-office-${name}`)
 }
 
 async function openRecord(page: Page, listPath: string, name: string): Promise<void> {

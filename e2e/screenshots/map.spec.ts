@@ -45,7 +45,7 @@ demoTest('the map', async ({ phone }) => {
 
   await searchBox.fill('')
   await page.getByRole('button', { name: 'Map layers' }).click()
-  await captureMap('map-layers')
+  await captureAppScreen(page, 'map-layers')
 })
 
 test('the map without a basemap', async ({ database, phone, scenario }) => {
@@ -61,4 +61,13 @@ test('the map without a basemap', async ({ database, phone, scenario }) => {
   await phone.goOffline()
   await clickRenderedFeature(page, MAP_LAYERS.pins)
   await captureAppScreen(page, 'map-offline', () => waitForMapIdle(page))
+
+  await page.getByRole('searchbox', { name: 'Search an address' }).fill('zeppelin')
+  await captureAppScreen(page, 'map-search-no-results')
+
+  await phone.setDevice({ locationPermission: 'blocked' })
+  await phone.reload()
+  await page.getByRole('button', { name: 'My location' }).click()
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible()
+  await captureAppScreen(page, 'map-location-denied')
 })

@@ -1,74 +1,91 @@
 import path from 'node:path'
 
-import { AxeBuilder } from '@axe-core/playwright'
 import { expect, type Page } from '@playwright/test'
 
 import { REPOSITORY_ROOT } from '../../dev/scripts/paths'
+import { findControlDefects, findSeriousViolations } from './accessibility'
+import { setAppFontScale, setWebFontScale } from './fontScale'
 
-type Viewport = { width: number; height: number }
+const PHONE = { width: 390, height: 844 }
+const SMALL_PHONE = { width: 320, height: 568 }
+const TABLET = { width: 820, height: 1180 }
+const DESKTOP = { width: 1280, height: 800 }
 
-const APP_VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 568 },
-  { width: 820, height: 1180 }
-]
+const LARGE_FONT_SCALE = 2
 
-const WEB_VIEWPORTS = [
-  { width: 1280, height: 800 },
-  { width: 390, height: 844 }
-]
-
-/** Saves the app's screen as `screenshots/app/NAME-WIDTH-SCHEME.png`, and fails on a serious axe violation. */
-export function captureAppScreen(page: Page, name: string, waitUntilSettled?: () => Promise<void>): Promise<void> {
-  return captureVariants(page, `app/${name}`, APP_VIEWPORTS, waitUntilSettled)
-}
-
-/** Saves a whole web page as `screenshots/web/NAME-WIDTH-SCHEME.png`, and fails on a serious axe violation. */
-export function captureWebPage(page: Page, name: string): Promise<void> {
-  return captureVariants(page, `web/${name}`, WEB_VIEWPORTS)
-}
-
-async function captureVariants(
-  page: Page,
-  name: string,
-  viewports: Viewport[],
-  waitUntilSettled?: () => Promise<void>
-): Promise<void> {
-  const originalViewport = page.viewportSize()
+/**
+ * Saves the app's screen as `screenshots/app/NAME-WIDTH-VARIANT.png`: light and dark at three widths, and with 200%
+ * text. Fails on a serious axe violation, and on a control without a role, a label or the minimum touch target.
+ */
+export async function captureAppScreen(page: Page, name: string, prepare?: () => Promise<void>): Promise<void> {
+  async function saveVariant(variant: string): Promise<void> {
+    await prepare?.()
+    await waitForStableDom(page)
+    await page.screenshot({ path: getScreenshotPath(page, `app/${name}`, variant) })
+  }
 
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme })
-    for (const viewport of viewports) {
+    for (const viewport of [TABLET, SMALL_PHONE, PHONE]) {
       await page.setViewportSize(viewport)
-      await waitUntilSettled?.()
-      await saveStableScreenshot(
-        page,
-        path.join(REPOSITORY_ROOT, 'screenshots', `${name}-${viewport.width}-${colorScheme}.png`)
-      )
+      await saveVariant(colorScheme)
+      expect.soft(await findControlDefects(page), `controls of ${name} at ${viewport.width} pt`).toEqual([])
     }
-    expect.soft(await findSeriousViolations(page), `axe violations on ${name} (${colorScheme})`).toEqual([])
+    await expectNoViolations(page, name, colorScheme)
   }
 
-  if (originalViewport) await page.setViewportSize(originalViewport)
+  await setAppFontScale(page, LARGE_FONT_SCALE)
+  await saveVariant('large-text')
+  await setAppFontScale(page, 1)
+  await waitForStableDom(page)
 }
 
-const MAX_SCREENSHOT_ATTEMPT_COUNT = 8
-
-/** Captures until two images in a row are equal, so that a sheet or a list has finished moving. */
-async function saveStableScreenshot(page: Page, filePath: string): Promise<void> {
-  let previousImage: Buffer | undefined
-  for (let attempt = 0; attempt < MAX_SCREENSHOT_ATTEMPT_COUNT; attempt++) {
-    const image = await page.screenshot({ path: filePath, fullPage: true, animations: 'disabled' })
-    if (previousImage?.equals(image)) return
-    previousImage = image
+/**
+ * Saves a whole web page as `screenshots/web/NAME-WIDTH-VARIANT.png`: light and dark at two widths, and with 200%
+ * text. Fails on a serious axe violation, and on a page that is wider than its window.
+ */
+export async function captureWebPage(page: Page, name: string): Promise<void> {
+  async function saveVariant(variant: string): Promise<void> {
+    for (const viewport of [PHONE, DESKTOP]) {
+      await page.setViewportSize(viewport)
+      const screenshotPath = getScreenshotPath(page, `web/${name}`, variant)
+      await page.screenshot({ path: screenshotPath, fullPage: true, animations: 'disabled' })
+      const pageWidth = await page.evaluate(() => document.documentElement.scrollWidth)
+      expect.soft(pageWidth, `width of ${name} (${variant})`).toBeLessThanOrEqual(viewport.width)
+    }
   }
+
+  await page.waitForLoadState()
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme })
+    await saveVariant(colorScheme)
+    await expectNoViolations(page, name, colorScheme)
+  }
+
+  await setWebFontScale(page, LARGE_FONT_SCALE)
+  await saveVariant('large-text')
+  await setWebFontScale(page, 1)
 }
 
-/** Describes each serious or critical axe violation as `rule: element`. */
-export async function findSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).analyze()
+function getScreenshotPath(page: Page, name: string, variant: string): string {
+  return path.join(REPOSITORY_ROOT, 'screenshots', `${name}-${page.viewportSize()?.width}-${variant}.png`)
+}
 
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`))
+/** The two schemes differ only in color, so the dark one runs only the color rules. */
+async function expectNoViolations(page: Page, name: string, colorScheme: 'dark' | 'light'): Promise<void> {
+  const ruleIds = colorScheme === 'dark' ? ['color-contrast', 'link-in-text-block'] : undefined
+  expect.soft(await findSeriousViolations(page, ruleIds), `axe violations on ${name} (${colorScheme})`).toEqual([])
+}
+
+const STABLE_FRAME_COUNT = 6
+
+/** Resolves when the DOM is unchanged for several frames, so that a sheet or a list has finished moving. */
+async function waitForStableDom(page: Page): Promise<void> {
+  await page.evaluate(async stableFrameCount => {
+    let remainingFrameCount = stableFrameCount
+    const observer = new MutationObserver(() => (remainingFrameCount = stableFrameCount))
+    observer.observe(document.body, { attributes: true, characterData: true, childList: true, subtree: true })
+    while (remainingFrameCount-- > 0) await new Promise(requestAnimationFrame)
+    observer.disconnect()
+  }, STABLE_FRAME_COUNT)
 }

@@ -1,6 +1,6 @@
 import { spawn, type ChildProcess } from 'node:child_process'
 import { once } from 'node:events'
-import { mkdtemp, rm } from 'node:fs/promises'
+import { cp, mkdtemp, rm } from 'node:fs/promises'
 import { createServer } from 'node:http'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
@@ -26,26 +26,32 @@ export type Backend = {
   stop: () => Promise<void>
 }
 
+/** The data that a backend starts with a copy of. */
+export type BackendTemplate = { databaseName: string; mediaDirectory: string }
+
 /** Starts the real server in its own process, with its own database and inbox, and serves the exported preview. */
-export async function startBackend(): Promise<Backend> {
+export async function startBackend(template?: BackendTemplate): Promise<Backend> {
   const resources = new AsyncDisposableStack()
   try {
-    return { ...(await startServices(resources)), stop: () => resources.disposeAsync() }
+    return { ...(await startServices(resources, template)), stop: () => resources.disposeAsync() }
   } catch (error) {
     await resources.disposeAsync()
     throw error
   }
 }
 
-async function startServices(resources: AsyncDisposableStack): Promise<Omit<Backend, 'stop'>> {
-  const testDatabase = resources.adopt(await createTestDatabase(process.env.TEMPLATE_DATABASE_NAME), ({ drop }) =>
-    drop()
-  )
+async function startServices(
+  resources: AsyncDisposableStack,
+  template?: BackendTemplate
+): Promise<Omit<Backend, 'stop'>> {
+  const templateName = template?.databaseName ?? process.env.TEMPLATE_DATABASE_NAME
+  const testDatabase = resources.adopt(await createTestDatabase(templateName), ({ drop }) => drop())
   const database = resources.adopt(connectDatabase(testDatabase.url), ({ $client }) => $client.end())
   const inbox = resources.adopt(await startSmtpInbox(), ({ close }) => close())
   const mediaDirectory = resources.adopt(await mkdtemp(path.join(tmpdir(), 'placard-media-')), directory =>
     rm(directory, { recursive: true })
   )
+  if (template) await cp(template.mediaDirectory, mediaDirectory, { recursive: true })
 
   const previewPort = await findFreePort()
   const previewUrl = `http://127.0.0.1:${previewPort}`

@@ -1,6 +1,6 @@
 import { insertUser } from '../../server/test/factories'
 import { openSection, signInToBackOffice } from '../support/backOffice'
-import { findSeriousViolations } from '../support/captureScreen'
+import { findSeriousViolations } from '../support/accessibility'
 import { expect, test, TEST_PASSWORD } from '../support/test'
 
 test.beforeEach(async ({ database, page, scenario }) => {

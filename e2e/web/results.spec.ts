@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises'
 import { insertUser } from '../../server/test/factories'
 import { insertSubmittedScenario } from '../../server/test/submittedScenario'
 import { openSection, signInToBackOffice } from '../support/backOffice'
-import { findSeriousViolations } from '../support/captureScreen'
+import { findSeriousViolations } from '../support/accessibility'
 import { expect, test, TEST_PASSWORD } from '../support/test'
 
 test.describe('on a small phone without JavaScript', () => {

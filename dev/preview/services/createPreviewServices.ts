@@ -6,6 +6,7 @@ import { createFakeFileStore } from '../../fakes/createFakeFileStore'
 import { BrowserMapView } from '../map/BrowserMapView'
 import { chooseImages, fakeImageCompressor } from './browserImages'
 import { createBrowserDevice } from './createBrowserDevice'
+import { createFaultySqliteDriver } from './createFaultySqliteDriver'
 import { fakeAuthBrowser } from './fakeAuthBrowser'
 import { FakeDatePicker } from './FakeDatePicker'
 import { FakeRefreshControl } from './FakeRefreshControl'
@@ -25,7 +26,7 @@ export async function createPreviewServices(): Promise<Services> {
     fileStore: createFakeFileStore(device, await loadBrowserBlobStorage()),
     imageCompressor: fakeImageCompressor,
     keyValueStore: localStorage,
-    sqlite: sqliteDriver,
+    sqlite: createFaultySqliteDriver(sqliteDriver, device),
     DatePicker: FakeDatePicker,
     MapView: BrowserMapView,
     RefreshControl: FakeRefreshControl
