@@ -11,7 +11,7 @@ function listScreens({ inspection, libraryItem, site }: Scenario): { name: strin
     { name: 'map', path: '/map', table: 'inspections' },
     { name: 'sync', path: '/sync', table: 'outbox_items' },
     { name: 'detail', path: inspectionPath, table: 'inspections' },
-    { name: 'library', path: `${inspectionPath}/library`, table: 'recent_library_items' },
+    { name: 'library', path: `${inspectionPath}/library`, table: 'library_items' },
     { name: 'violation-edit', path: `${inspectionPath}/violations/${libraryItem.id}`, table: 'inspections' },
     { name: 'site', path: `/sites/${site.id}`, table: 'sites' }
   ]

@@ -4,8 +4,10 @@ import type { Page } from '@playwright/test'
 
 /** Describes each serious or critical axe violation as `rule: element`. Without `ruleIds`, every rule runs. */
 export async function findSeriousViolations(page: Page, ruleIds?: string[]): Promise<string[]> {
+  // The builder evaluates axe's source on every call, unless it is given a substitute.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? '/* axe is already loaded */' : undefined
   // Legacy mode analyzes in the page itself instead of opening a second one. It only skips cross-origin frames.
-  const builder = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] })
+  const builder = new AxeBuilder({ page, axeSource }).setLegacyMode().options({ resultTypes: ['violations'] })
   const { violations } = await (ruleIds ? builder.withRules(ruleIds) : builder).analyze()
 
   return violations

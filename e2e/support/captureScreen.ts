@@ -1,6 +1,6 @@
 import path from 'node:path'
 
-import { expect, type Page } from '@playwright/test'
+import { expect, type Page, type ViewportSize } from '@playwright/test'
 
 import { REPOSITORY_ROOT } from '../../dev/scripts/paths'
 import { findControlDefects, findSeriousViolations } from './accessibility'
@@ -8,10 +8,15 @@ import { setAppFontScale, setWebFontScale } from './fontScale'
 
 const PHONE = { width: 390, height: 844 }
 const SMALL_PHONE = { width: 320, height: 568 }
+/** Shows the content that large text pushes off the phone's screen. */
+const TALL_PHONE = { width: 390, height: 1800 }
 const TABLET = { width: 820, height: 1180 }
 const DESKTOP = { width: 1280, height: 800 }
 
 const LARGE_FONT_SCALE = 2
+
+/** Below this height a page only repeats its rows. */
+const MAX_WEB_CAPTURE_HEIGHT = 3000
 
 /**
  * Saves the app's screen as `screenshots/app/NAME-WIDTH-VARIANT.png`: light and dark at three widths, and with 200%
@@ -36,35 +41,43 @@ export async function captureAppScreen(page: Page, name: string, prepare?: () =>
 
   await setAppFontScale(page, LARGE_FONT_SCALE)
   await saveVariant('large-text')
+  await page.setViewportSize(TALL_PHONE)
+  await waitForStableDom(page)
+  await setAppFontScale(page, LARGE_FONT_SCALE)
+  await saveVariant('large-text-tall')
+
   await setAppFontScale(page, 1)
+  await page.setViewportSize(PHONE)
   await waitForStableDom(page)
 }
 
 /**
- * Saves a whole web page as `screenshots/web/NAME-WIDTH-VARIANT.png`: light and dark at two widths, and with 200%
+ * Saves a web page as `screenshots/web/NAME-WIDTH-VARIANT.png`: light and dark at two widths, and with 200%
  * text. Fails on a serious axe violation, and on a page that is wider than its window.
  */
 export async function captureWebPage(page: Page, name: string): Promise<void> {
-  async function saveVariant(variant: string): Promise<void> {
-    for (const viewport of [PHONE, DESKTOP]) {
-      await page.setViewportSize(viewport)
-      const screenshotPath = getScreenshotPath(page, `web/${name}`, variant)
-      await page.screenshot({ path: screenshotPath, fullPage: true, animations: 'disabled' })
-      const pageWidth = await page.evaluate(() => document.documentElement.scrollWidth)
-      expect.soft(pageWidth, `width of ${name} (${variant})`).toBeLessThanOrEqual(viewport.width)
-    }
+  async function saveVariant(viewport: ViewportSize, variant: string): Promise<void> {
+    await page.setViewportSize(viewport)
+    const width = await page.evaluate(() => document.documentElement.scrollWidth)
+    expect.soft(width, `width of ${name} (${variant})`).toBeLessThanOrEqual(viewport.width)
+    await page.screenshot({
+      path: getScreenshotPath(page, `web/${name}`, variant),
+      fullPage: true,
+      clip: { x: 0, y: 0, width, height: MAX_WEB_CAPTURE_HEIGHT }
+    })
   }
 
   await page.waitForLoadState()
+  await setWebFontScale(page, LARGE_FONT_SCALE)
+  await saveVariant(PHONE, 'large-text')
+  await setWebFontScale(page, 1)
+
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme })
-    await saveVariant(colorScheme)
+    await saveVariant(PHONE, colorScheme)
+    await saveVariant(DESKTOP, colorScheme)
     await expectNoViolations(page, name, colorScheme)
   }
-
-  await setWebFontScale(page, LARGE_FONT_SCALE)
-  await saveVariant('large-text')
-  await setWebFontScale(page, 1)
 }
 
 function getScreenshotPath(page: Page, name: string, variant: string): string {

@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { CONTENT_COLUMN, type Tone, TONES } from '@/constants/theme'
+import { CONTENT_COLUMN, MAX_FIXED_FONT_SCALE, MAX_FONT_SCALE, type Tone, TONES } from '@/constants/theme'
 import { useColors } from '@/hooks/useTheme'
 
 import { Icon } from './Icon'
@@ -40,19 +40,24 @@ export function Banner({
   const colors = useColors()
   const { color, tint } = TONES[tone]
   const isCard = variant === 'card'
+  const textProps = {
+    variant: 'secondary',
+    color,
+    maxFontSizeMultiplier: isCard ? MAX_FONT_SCALE : MAX_FIXED_FONT_SCALE
+  } as const
   const containerStyle = [styles.container, isCard && styles.card, { backgroundColor: colors[tint] }]
   const content = (
     <Row gap={isCard ? 'md' : 'sm'} style={[styles.content, isCard && styles.cardContent]}>
       <Icon icon={icon} color={color} size={isCard ? 20 : 18} />
-      <Text variant="secondary" color={color} style={styles.text}>
-        <Text variant="secondary" weight={isCard ? 700 : 600} color={color}>
+      <Text {...textProps} style={styles.text}>
+        <Text {...textProps} weight={isCard ? 700 : 600}>
           {title}
         </Text>
         {message ? `${isCard ? '\n' : ' '}${message}` : null}
       </Text>
       {action ? (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="secondary" weight={700} color={color} style={styles.actionLabel}>
+          <Text {...textProps} weight={700} style={styles.actionLabel}>
             {action.label}
           </Text>
         </Touchable>

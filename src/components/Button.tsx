@@ -30,6 +30,8 @@ type ButtonProps = {
   isCompact?: boolean
   /** Takes the remaining width of its row. */
   isExpanded?: boolean
+  /** Keeps its own width beside an expanded button, and fills its line when the row wraps. */
+  isExpandedWhenAlone?: boolean
   isDisabled?: boolean
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean
@@ -44,6 +46,7 @@ export function Button({
   icon,
   isCompact,
   isExpanded,
+  isExpandedWhenAlone,
   isDisabled,
   isLoading,
   accessibilityLabel,
@@ -62,6 +65,7 @@ export function Button({
         fill && { backgroundColor: colors[fill], paddingHorizontal: isCompact ? SPACING.md : SPACING.lg },
         border && { borderColor: colors[border], borderWidth: 1 },
         fill && !isCompact && styles.regular,
+        isExpandedWhenAlone && styles.expandedWhenAlone,
         isExpanded && styles.expanded,
         style
       ]}
@@ -86,7 +90,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm
   },
   regular: { minHeight: 52 },
-  expanded: { flexGrow: 1, flexShrink: 1 },
+  expanded: { flexGrow: 1000, flexShrink: 1 },
+  expandedWhenAlone: { flexGrow: 1 },
   label: { flexShrink: 1 },
   compactLabel: { fontSize: 15 }
 })

@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import type { ComponentProps, ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { type Tone, TONES } from '@/constants/theme'
 import { useColors } from '@/hooks/useTheme'
@@ -42,16 +42,22 @@ export function EmptyState({ icon, title, message, tone = 'accent', action }: Em
 
 type ErrorStateProps = { title: string; message?: string; onRetry: () => void }
 
+/** Scrolls, so that its button stays reachable with large text on a small phone. */
 export function ErrorState({
   title,
   message = 'Your work is safe on this phone.',
   onRetry
 }: ErrorStateProps): ReactElement {
   const action = { label: 'Try again', icon: RefreshCw, onPress: onRetry }
-  return <EmptyState icon={CircleAlert} tone="danger" title={title} message={message} action={action} />
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scrollContent}>
+      <EmptyState icon={CircleAlert} tone="danger" title={title} message={message} action={action} />
+    </ScrollView>
+  )
 }
 
 const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
   container: { alignItems: 'center', flexGrow: 1, gap: SPACING.sm, justifyContent: 'center', padding: SPACING.xl },
   emblem: { alignItems: 'center', height: 112, justifyContent: 'center', marginBottom: SPACING.sm, width: 112 },
   diamond: { borderRadius: 14, height: 82, position: 'absolute', transform: [{ rotate: '45deg' }], width: 82 },

@@ -5,16 +5,13 @@ import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { CONTENT_COLUMN } from '@/constants/theme'
+import { CONTENT_COLUMN, MAX_FIXED_FONT_SCALE } from '@/constants/theme'
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen'
 import { createStyles } from '@/hooks/useTheme'
 
 import { IconButton } from './IconButton'
 import { Row } from './Row'
 import { Text } from './Text'
-
-/** The header does not scroll, so its text grows less than the content's. */
-const MAX_HEADER_FONT_SCALE = 1.4
 
 type ScreenHeaderProps = {
   title: string
@@ -57,7 +54,7 @@ export function ScreenHeader({
               variant={onBack ? stackTitleVariant : 'screenTitle'}
               color="onHeader"
               numberOfLines={2}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
             >
               {title}
             </Text>
@@ -66,7 +63,7 @@ export function ScreenHeader({
                 variant="secondary"
                 color="onHeaderSecondary"
                 numberOfLines={2}
-                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
               >
                 {subtitle}
               </Text>

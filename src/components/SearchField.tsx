@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x'
 import { type ReactElement, type Ref, useState } from 'react'
 import { type StyleProp, TextInput, type TextInputProps, type ViewStyle } from 'react-native'
 
-import { FLOATING_SHADOW, MAX_FONT_SCALE } from '@/constants/theme'
+import { FLOATING_SHADOW, MAX_FIXED_FONT_SCALE } from '@/constants/theme'
 import { createStyles, useColors } from '@/hooks/useTheme'
 
 import { Icon } from './Icon'
@@ -41,7 +41,7 @@ export function SearchField({ variant = 'outlined', style, onFocus, ...props }: 
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         maxLength={MAX_QUERY_LENGTH}
         placeholderTextColor={colors[secondaryColor]}
         onFocus={() => {

@@ -2,7 +2,7 @@ import { SPACING } from '@placard/core'
 import { type ReactElement, useEffect, useRef, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 
-import { CONTENT_COLUMN } from '@/constants/theme'
+import { CONTENT_COLUMN, MAX_FIXED_FONT_SCALE } from '@/constants/theme'
 import { createStyles } from '@/hooks/useTheme'
 
 import { Text } from './Text'
@@ -51,12 +51,18 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStr
                 onPress={() => onChange(tab.value)}
                 style={[styles.tab, isSelected && styles.selected]}
               >
-                <Text variant="secondary" weight={600} color={color}>
+                <Text variant="secondary" weight={600} color={color} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
                   {tab.label}
                 </Text>
                 {tab.count ? (
                   <View style={styles.count}>
-                    <Text variant="badge" color={color} isTabular isCentered>
+                    <Text
+                      variant="badge"
+                      color={color}
+                      isTabular
+                      isCentered
+                      maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+                    >
                       {tab.count}
                     </Text>
                   </View>

@@ -18,6 +18,9 @@ export const FONT_FAMILIES = {
 
 export const MAX_FONT_SCALE = 2
 
+/** Text in a header, a tab or a strip does not scroll, so it grows less and leaves room for the content. */
+export const MAX_FIXED_FONT_SCALE = 1.4
+
 /** A foreground color and the tint that it keeps a 4.5:1 contrast ratio on. */
 export const TONES = {
   neutral: { color: 'textSecondary', tint: 'surfaceMuted' },

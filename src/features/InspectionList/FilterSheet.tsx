@@ -1,4 +1,4 @@
-import { formatCount, INSPECTION_STATUSES } from '@placard/core'
+import { formatCount, INSPECTION_STATUSES, SPACING } from '@placard/core'
 import xor from 'lodash/xor'
 import type { LucideIcon } from 'lucide-react-native'
 import Check from 'lucide-react-native/icons/check'
@@ -43,6 +43,7 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
           <Button
             label="Clear"
             variant="secondary"
+            isExpandedWhenAlone
             isDisabled={countActiveFilters(filter) === 0}
             onPress={() => updateFilter(EMPTY_FILTER)}
           />
@@ -147,5 +148,5 @@ function ChipGroup({ label, role, children }: ChipGroupProps): ReactElement {
   )
 }
 
-// A chip's target already extends above and below it.
-const styles = StyleSheet.create({ chips: { marginTop: 2, rowGap: 0 } })
+// A chip's target extends 6 pt above and below it, so the visible gap is 12 pt both ways.
+const styles = StyleSheet.create({ chips: { columnGap: SPACING.md, marginTop: 2, rowGap: 0 } })

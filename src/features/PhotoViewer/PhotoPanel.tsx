@@ -74,7 +74,13 @@ export function PhotoPanel({
       </ScrollView>
       {isEditable ? (
         <>
-          <Button label="Delete" variant="secondary" icon={Trash} onPress={() => void confirmDeletion()} />
+          <Button
+            label="Delete"
+            variant="secondary"
+            icon={Trash}
+            isExpandedWhenAlone
+            onPress={() => void confirmDeletion()}
+          />
           <Button
             label={photo.caption ? 'Edit caption' : 'Add a caption'}
             icon={Pencil}

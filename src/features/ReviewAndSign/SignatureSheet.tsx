@@ -55,7 +55,13 @@ export function SignatureSheet({ inspectionId, outcome, onClose }: SignatureShee
       footer={
         <Row isWrapping>
           {isSigning ? (
-            <Button label="Clear" variant="secondary" isDisabled={lacksPath} onPress={() => setPath('')} />
+            <Button
+              label="Clear"
+              variant="secondary"
+              isExpandedWhenAlone
+              isDisabled={lacksPath}
+              onPress={() => setPath('')}
+            />
           ) : null}
           <Button label={isSigning ? 'Save signature' : 'Record as declined'} isExpanded onPress={saveOutcome} />
         </Row>

@@ -72,7 +72,7 @@ function FirstSyncFailure({ message }: { message: string }): ReactElement {
     <>
       <Banner variant="card" tone="danger" icon={CircleAlert} title={message} />
       <Row isWrapping>
-        <Button label="Sign out" variant="secondary" onPress={() => void cancelSignIn()} />
+        <Button label="Sign out" variant="secondary" isExpandedWhenAlone onPress={() => void cancelSignIn()} />
         <Button label="Try again" isExpanded onPress={() => void syncNow()} />
       </Row>
     </>

@@ -10,10 +10,11 @@ ${TONE_CSS}
 .card-list { padding: 0; list-style: none; }
 .card-list > li + li { margin-top: var(--space-md); padding-top: var(--space-md); border-top: 1px solid var(--color-border); }
 
-.badge { display: inline-flex; align-items: center; gap: var(--space-xs); padding: var(--space-xs) var(--space-sm); border-radius: var(--radius-badge); font: var(--font-badge); white-space: nowrap; }
+.badge { display: inline-flex; align-items: center; gap: var(--space-xs); padding: var(--space-xs) var(--space-sm); border-radius: var(--radius-badge); font: var(--font-badge); }
+@media (min-width: 20rem) { .badge { white-space: nowrap; } }
 
 .notice { display: flex; align-items: flex-start; gap: var(--space-sm); padding: var(--space-md) var(--space-lg); border-radius: var(--radius-control); font-weight: 500; }
-.notice > .icon { margin-top: 2px; }
+.notice > .icon { margin-top: 0.125rem; }
 .notice > div { min-width: 0; }
 .notice a { color: inherit; }
 .notice ul { margin-top: var(--space-xs); padding-left: var(--space-lg); font-weight: 400; }
@@ -35,10 +36,11 @@ ${TONE_CSS}
   .table:has(th:nth-child(3)) {
     &, & tbody { display: block; }
     & thead, & td:empty { display: none; }
-    & tr { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: var(--space-sm) var(--space-lg); padding: var(--space-md) var(--space-lg); }
+    & tr { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, max(7.5rem, 40%)), 1fr)); gap: var(--space-sm) var(--space-lg); padding: var(--space-md) var(--space-lg); }
     & tr + tr { border-top: 1px solid var(--color-border); }
     & td { padding: 0; border: 0; overflow-wrap: anywhere; }
-    & td:first-child { grid-column: 1 / -1; }
+    & .nowrap { white-space: normal; }
+    & td:first-child { grid-column: 1 / -1; min-width: 0; }
     & td + td::before { content: attr(data-label); display: block; color: var(--color-text-secondary); font: var(--font-badge); font-weight: 400; }
   }
 }

@@ -25,13 +25,13 @@ export const FORM_CSS = /* css */ `
 .input::file-selector-button { margin-right: var(--space-md); }
 textarea.input { resize: vertical; }
 textarea.input[rows='1'] { field-sizing: content; padding-block: 10px; }
-select.input { padding-right: var(--space-xxl); appearance: none; text-overflow: ellipsis; }
+select.input { padding-right: 2rem; appearance: none; text-overflow: ellipsis; }
 .select { display: grid; grid-template-columns: minmax(0, 1fr); align-items: center; }
 .select > * { grid-area: 1 / 1; }
 .select > .icon { justify-self: end; margin-right: 10px; color: var(--color-text-secondary); pointer-events: none; }
 
 .choices { display: flex; flex-wrap: wrap; gap: 0 var(--space-xl); }
-.choice { display: flex; align-items: flex-start; gap: 10px; padding: calc((var(--control-height) - 1.375rem) / 2) 0; cursor: pointer; }
-.choice input { flex: none; width: 20px; height: 20px; margin: 1px 0 0; accent-color: var(--color-accent); }
+.choice { display: flex; align-items: flex-start; gap: 10px; padding: calc((var(--control-height) - 22px) / 2) 0; cursor: pointer; }
+.choice input { flex: none; width: 1.25rem; height: 1.25rem; margin: 0.0625rem 0 0; accent-color: var(--color-accent); }
 .choice .secondary { display: block; }
 `

@@ -34,7 +34,7 @@ code { padding: 1px var(--space-xs); border-radius: var(--radius-badge); backgro
 .page-header > .stack-tight { flex: 1 1 16rem; min-width: 0; }
 .back-link { display: inline-flex; justify-self: start; align-items: center; gap: 2px; min-height: 24px; font: var(--font-secondary); font-weight: 600; text-decoration: none; }
 
-.card-page { display: grid; grid-template-columns: minmax(0, 26rem); place-content: start center; gap: var(--space-xl); min-height: 100dvh; padding: 10vh var(--space-lg) var(--space-xxl); background: linear-gradient(var(--color-header) calc(10vh + 11rem), transparent 0); }
+.card-page { display: grid; grid-template-columns: minmax(0, 26rem); place-content: start center; gap: var(--space-xl); min-height: 100dvh; padding: 10vh var(--space-lg) var(--space-xxl); background: linear-gradient(var(--color-header) calc(10vh + 8rem), transparent 0); }
 .card-page-brand { display: flex; align-items: center; justify-content: center; gap: var(--space-md); color: var(--color-on-header); font: var(--font-screen-title); }
 .card-page-brand .mark { width: 44px; height: 44px; }
 .card-page .card { padding: var(--space-xl); }

@@ -3,14 +3,14 @@ import { defineStylesheet } from '../assets'
 export const BACK_OFFICE_STYLESHEET = defineStylesheet(
   'back-office',
   /* css */ `
-.sidebar { display: flex; align-items: center; justify-content: space-between; gap: var(--space-md); padding: var(--space-sm) var(--space-xs); background: var(--color-header); color: var(--color-on-header); }
+.sidebar { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 0 var(--space-md); padding: var(--space-sm) var(--space-xs); background: var(--color-header); color: var(--color-on-header); }
 .sidebar :focus-visible { outline-color: var(--color-brand); outline-offset: -2px; }
 .skip-link { position: absolute; top: var(--space-sm); left: var(--space-sm); z-index: 1; }
 .skip-link:not(:focus) { clip-path: inset(50%); }
-.brand { display: flex; align-items: center; gap: 10px; min-width: 0; padding: var(--space-xs) 10px; color: var(--color-on-header-secondary); font: var(--font-badge); font-weight: 400; text-decoration: none; overflow-wrap: anywhere; }
+.brand { display: flex; flex: 1 1 9rem; align-items: center; gap: 10px; min-width: 0; padding: var(--space-xs) 10px; color: var(--color-on-header-secondary); font: var(--font-badge); font-weight: 400; text-decoration: none; overflow-wrap: anywhere; }
 .brand strong { display: block; color: var(--color-on-header); font: var(--font-card-title); font-weight: 700; }
 
-.navigation { inset: 0 0 0 auto; flex-direction: column; gap: var(--space-sm); width: 17rem; height: 100%; margin: 0; padding: var(--space-md); border: 0; background: var(--color-header); }
+.navigation { inset: 0 0 0 auto; flex-direction: column; gap: var(--space-sm); width: min(17rem, 90%); height: 100%; margin: 0; padding: var(--space-md); border: 0; background: var(--color-header); }
 .navigation:popover-open { display: flex; }
 .navigation::backdrop { background: rgb(16 21 31 / 55%); }
 .navigation ul { padding: 0; list-style: none; }
@@ -29,12 +29,16 @@ export const BACK_OFFICE_STYLESHEET = defineStylesheet(
 .filter-bar { display: flex; flex-wrap: wrap; align-items: flex-end; gap: var(--space-md); }
 .filter-bar > .field { flex: 1 1 9rem; gap: var(--space-xs); }
 .filter-bar > .field:first-child { flex: 3 1 14rem; }
-.filter-bar:has(> .field:nth-child(5)) { display: grid; grid-template-columns: repeat(auto-fill, minmax(max(9rem, 22%), 1fr)); }
-.filter-bar:has(> .field:nth-child(5)) > .field:first-child { grid-column: span 2; }
+
+@media (min-width: 22rem) {
+  .filter-bar:has(> .field:nth-child(5)) { display: grid; grid-template-columns: repeat(auto-fill, minmax(max(9rem, 22%), 1fr)); }
+  .filter-bar:has(> .field:nth-child(5)) > .field:first-child { grid-column: span 2; }
+}
 
 @media (min-width: 56rem) {
   .back-office { display: grid; grid-template-columns: 14.5rem minmax(0, 1fr); background: linear-gradient(to right, var(--color-header) 14.5rem, transparent 0); }
-  .sidebar { position: sticky; top: 0; flex-direction: column; align-items: stretch; height: 100dvh; padding: var(--space-lg) var(--space-md) var(--space-md); overflow-y: auto; }
+  .sidebar { position: sticky; top: 0; flex-flow: column nowrap; align-items: stretch; gap: var(--space-md); height: 100dvh; padding: var(--space-lg) var(--space-md) var(--space-md); overflow-y: auto; }
+  .brand { flex: none; }
   .navigation { position: static; display: flex; flex: 1; width: auto; height: auto; padding: 0; overflow: visible; }
   .menu-button { display: none; }
   .content { padding: var(--space-xl) var(--space-xxl) 48px; }
@@ -62,11 +66,11 @@ a.statistic:hover { border-color: var(--color-accent); }
 .workload rect.overdue { fill: var(--color-danger); }
 .workload strong { text-align: right; }
 .disclosure summary { padding: var(--space-xs) 0; color: var(--color-accent); font: var(--font-secondary); font-weight: 600; cursor: pointer; }
-.bounds-fields { display: grid; grid-template-columns: 1fr 1fr; gap: var(--space-md); }
+.bounds-fields { display: grid; grid-template-columns: repeat(auto-fill, minmax(max(6rem, 40%), 1fr)); gap: var(--space-md); }
 
 .setup-step { display: flex; flex-wrap: wrap; align-items: center; gap: var(--space-md); }
 .setup-step > div { flex: 1 1 12rem; }
-.icon-tile { display: inline-grid; flex: none; place-items: center; width: 36px; height: 36px; border-radius: var(--radius-control); font-weight: 700; }
+.icon-tile { display: inline-grid; flex: none; place-items: center; width: 2.25rem; height: 2.25rem; border-radius: var(--radius-control); font-weight: 700; }
 .icon-row { display: flex; align-items: center; gap: var(--space-md); }
 
 .site-choices .field > :first-of-type:not(:empty) { margin-top: var(--space-sm); border: 1px solid var(--color-border); border-radius: var(--radius-control); }

@@ -15,15 +15,17 @@ main.public-width { flex: 1; }
 .masthead .search-link:hover { background: var(--color-header-control); }
 .public-footer { border-top: 1px solid var(--color-border); }
 
-.search-form { display: grid; grid-template-columns: minmax(0, 1fr) auto; align-items: end; gap: var(--space-sm); }
+.search-form { display: flex; flex-wrap: wrap; align-items: end; gap: var(--space-sm); }
+.search-form > .field { flex: 1 1 10rem; }
 
-.result { display: flex; align-items: center; gap: var(--space-lg); padding-block: var(--space-md); }
-.score-diamond { position: relative; display: grid; flex: none; place-items: center; width: 104px; height: 104px; color: var(--color-accent); font-size: 1.875rem; font-weight: 700; white-space: nowrap; }
+.result { display: flex; flex-wrap: wrap; align-items: center; gap: var(--space-lg); padding-block: var(--space-md); }
+.result > :last-child { flex: 1 1 8rem; }
+.score-diamond { position: relative; display: grid; flex: none; place-items: center; width: 6.5rem; height: 6.5rem; color: var(--color-accent); font-size: 1.875rem; font-weight: 700; white-space: nowrap; }
 .score-diamond.is-long { font-size: 1.125rem; }
 .score-diamond > * { position: relative; }
 .score-diamond::before { content: ''; position: absolute; inset: 13%; border: 3px solid; border-radius: 10px; background: var(--color-accent-tint); transform: rotate(45deg); }
 
-.chart { display: block; width: 100%; height: 124px; overflow: visible; }
+.chart { display: block; width: 100%; height: 7.75rem; overflow: visible; }
 .chart line { stroke: var(--color-accent); stroke-width: 2.5; }
 .chart circle { fill: var(--color-accent); }
 .chart text { fill: var(--color-text); font: var(--font-badge); text-anchor: middle; }

@@ -79,6 +79,7 @@ export function InspectionActionBar({ detail, isEditable, runIfComplete }: Inspe
               variant="secondary"
               icon={ArrowLeftRight}
               isExpanded={!isEditable}
+              isExpandedWhenAlone
               onPress={() => setOpenSheet('reassign')}
             />
           ) : null}

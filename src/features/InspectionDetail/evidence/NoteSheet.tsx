@@ -41,7 +41,13 @@ export function NoteSheet({ note, onClose }: { note: Note; onClose: () => void }
       onClose={onClose}
       secondaryAction={
         <>
-          <Button label="Delete" variant="secondary" icon={Trash} onPress={() => void confirmDeletion()} />
+          <Button
+            label="Delete"
+            variant="secondary"
+            isExpandedWhenAlone
+            icon={Trash}
+            onPress={() => void confirmDeletion()}
+          />
           {confirmDialog}
         </>
       }

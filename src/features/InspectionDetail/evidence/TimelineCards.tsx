@@ -53,7 +53,7 @@ export function PhotoCard({
 
 function Footer({ text, children }: { text: string; children: ReactNode }): ReactElement {
   return (
-    <Row>
+    <Row isWrapping>
       <Text variant="secondary" color="textSecondary" style={styles.footerText}>
         {text}
       </Text>
@@ -65,5 +65,5 @@ function Footer({ text, children }: { text: string; children: ReactNode }): Reac
 const styles = StyleSheet.create({
   image: { aspectRatio: 2, width: '100%' },
   texts: { gap: SPACING.sm, padding: 14 },
-  footerText: { flex: 1 }
+  footerText: { flexGrow: 1, flexShrink: 1 }
 })
