@@ -58,13 +58,14 @@ export async function captureAppScreen(page: Page, name: string, prepare?: () =>
 export async function captureWebPage(page: Page, name: string): Promise<void> {
   async function saveVariant(viewport: ViewportSize, variant: string): Promise<void> {
     await page.setViewportSize(viewport)
-    const width = await page.evaluate(() => document.documentElement.scrollWidth)
+    const { width, height } = await page
+      .locator('html')
+      .evaluate(root => ({ width: root.scrollWidth, height: root.scrollHeight }))
     expect.soft(width, `width of ${name} (${variant})`).toBeLessThanOrEqual(viewport.width)
-    await page.screenshot({
-      path: getScreenshotPath(page, `web/${name}`, variant),
-      fullPage: true,
-      clip: { x: 0, y: 0, width, height: MAX_WEB_CAPTURE_HEIGHT }
-    })
+
+    // The window grows to the page, because the `fullPage` option resets the browser's text size.
+    await page.setViewportSize({ width: viewport.width, height: Math.min(height, MAX_WEB_CAPTURE_HEIGHT) })
+    await page.screenshot({ path: getScreenshotPath(page, `web/${name}`, variant) })
   }
 
   await page.waitForLoadState()

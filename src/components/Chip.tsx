@@ -42,7 +42,7 @@ export function Chip({
       aria-label={accessibilityLabel ?? label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, !isTall && styles.spaced]}
     >
       <View style={[styles.chip, isTall && styles.tall, isSelected && styles.selected]}>
         {icon ? <Icon icon={icon} color={color} size={16} /> : null}
@@ -73,6 +73,8 @@ export function ChipBar({ children }: { children: ReactNode }): ReactElement {
 
 const useStyles = createStyles(colors => ({
   target: { justifyContent: 'center', maxWidth: '100%' },
+  // Keeps wrapped rows apart when large text makes a chip as high as its target.
+  spaced: { paddingVertical: 6 },
   chip: {
     alignItems: 'center',
     backgroundColor: colors.surface,

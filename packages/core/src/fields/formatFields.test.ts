@@ -31,7 +31,7 @@ describe('describeFormula', () => {
   test.each([
     ['drum_count*55', 'Drums on site × 55'],
     ['score = 100-points()', '100 − POINTS()'],
-    ['if(drum_count>=2,-1,count_violations("major"))', 'IF(Drums on site ≥ 2, −1, COUNT_VIOLATIONS(major))']
+    ['if(drum_count>=2,-1,count_violations("major"))', 'IF(Drums on site ≥ 2, −1, major violations)']
   ])('describes %s as %s', (formula, expected) => {
     expect(describeFormula(formula, [{ key: 'drum_count', label: 'Drums on site' }])).toBe(expected)
   })

@@ -63,4 +63,5 @@ export function describeFormula(
       return followsOperand && !'()'.includes(symbol) ? ` ${symbol} ` : symbol
     })
     .join('')
+    .replaceAll(/COUNT_VIOLATIONS\((\w+)\)/g, '$1 violations')
 }
