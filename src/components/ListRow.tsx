@@ -22,15 +22,17 @@ export function ListRow({ title, subtitle, icon, trailing, onPress, accessibilit
   const content = (
     <>
       {icon ? <Icon icon={icon} color="textSecondary" /> : null}
-      <View style={styles.texts}>
-        <Text weight={600}>{title}</Text>
-        {subtitle ? (
-          <Text variant="secondary" color="textSecondary">
-            {subtitle}
-          </Text>
-        ) : null}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text weight={600}>{title}</Text>
+          {subtitle ? (
+            <Text variant="secondary" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing ?? (onPress ? <Icon icon={ChevronRight} color="textSecondary" /> : null)}
       </View>
-      {trailing ?? (onPress ? <Icon icon={ChevronRight} color="textSecondary" /> : null)}
     </>
   )
   return onPress ? (
@@ -69,7 +71,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACING.md
   },
-  texts: { flex: 1 },
+  body: {
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.xs
+  },
+  // A trailing element that needs more than the rest of the row, as with large text, moves below the texts.
+  texts: { flexBasis: '55%', flexGrow: 1 },
   valueRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
   valueText: { flexShrink: 1, fontSize: 15 }
 })
