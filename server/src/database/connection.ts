@@ -11,6 +11,12 @@ export type Executor = Database | Transaction
 
 const DRIZZLE_OPTIONS = { schema, casing: 'snake_case' } as const
 
+/**
+ * JIT compilation takes longer than the queries that trigger it. The default `random_page_cost` describes a spinning
+ * disk, and makes a lookup of 2,000 ids read the whole table.
+ */
+const PLANNER_SETTINGS = 'set jit = off; set random_page_cost = 1.1'
+
 const connectionsByClient = new WeakMap<PoolClient, Connection>()
 const connectionsByTransaction = new WeakMap<Executor, Connection>()
 
@@ -41,7 +47,12 @@ function createTransactionRunner(pool: Pool): Database['transaction'] {
 
 /** Close it with `database.$client.end()`. */
 export function connectDatabase(databaseUrl: string): Database {
-  const pool = new Pool({ connectionString: databaseUrl, max: 20, connectionTimeoutMillis: 10_000 })
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    max: 20,
+    connectionTimeoutMillis: 10_000,
+    onConnect: client => client.query(PLANNER_SETTINGS)
+  })
   // When PostgreSQL restarts, connections emit `error`, which would end the process if nothing listened. The pool
   // replaces them, and a query that was running rejects with the same error.
   pool.on('error', () => {})

@@ -72,8 +72,11 @@ export const violations = pgTable(
   table => [
     index().on(table.inspectionId),
     index('violations_open_index')
-      .on(table.correctBy)
-      .where(sql`${table.status} = 'out' and ${table.correctedOn} is null`)
+      .on(table.inspectionId, table.libraryItemId, table.correctBy)
+      .where(sql`${table.status} = 'out' and ${table.correctedOn} is null`),
+    index()
+      .on(table.correctedOn)
+      .where(sql`${table.correctedOn} is not null`)
   ]
 )
 

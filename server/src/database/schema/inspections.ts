@@ -73,6 +73,10 @@ export const inspections = pgTable(
     index('inspections_cancelled_index')
       .on(table.agencyId, table.scheduledDate)
       .where(sql`${table.cancelledAt} is not null`),
+    // With `violations_open_index`, it counts the open violations without reading either table.
+    index('inspections_submitted_index')
+      .on(table.id, table.agencyId, table.siteId, table.inspectedOn, table.submittedAt)
+      .where(sql`${table.status} = 'submitted'`),
     index().on(table.agencyId, table.submittedAt),
     index().on(table.agencyId, table.scheduledDate),
     index().on(table.agencyId, table.inspectedOn),

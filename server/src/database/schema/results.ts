@@ -47,6 +47,7 @@ export const proofs = pgTable(
   table => [
     index().on(table.violationId),
     index().on(table.agencyId, table.status),
+    index('proofs_review_order_index').on(table.agencyId, table.reviewedAt.desc().nullsFirst(), table.createdAt),
     uniqueIndex('proofs_pending_index')
       .on(table.violationId)
       .where(sql`${table.status} = 'pending'`)

@@ -1,5 +1,5 @@
 import { normalizeAddress } from '@placard/core'
-import { and, eq, like, sql, type Column, type SQL } from 'drizzle-orm'
+import { and, eq, like, or, sql, type Column, type SQL } from 'drizzle-orm'
 import type { Database, Executor } from '../../database/connection'
 import { addressPoints, parcels } from '../../database/schema'
 import type { AddressMatch } from './schemas'
@@ -23,14 +23,16 @@ type Matcher = {
 function createWordMatcher(street: string, houseNumber?: string): Matcher {
   const words = street.split(' ')
   const longWords = words.filter(word => word.length >= MIN_INDEXED_WORD_LENGTH)
-  const indexedWords = longWords.length > 0 || houseNumber ? longWords : words
+  // A word of one or two letters has a trigram only together with its start.
+  const indexedShortWords = longWords.length > 0 || houseNumber ? [] : words
   const patterns = words.map((word, index) => (index === words.length - 1 ? `% ${word}%` : `% ${word} %`))
 
   return {
     createCondition: column =>
       and(
         houseNumber ? like(column, `${houseNumber} %`) : undefined,
-        ...indexedWords.map(word => like(column, `%${word}%`)),
+        ...longWords.map(word => like(column, `%${word}%`)),
+        ...indexedShortWords.map(word => or(like(column, `${word}%`), like(column, `% ${word}%`))),
         ...patterns.map(pattern => sql`' ' || ${column} || ' ' like ${pattern}`)
       ),
     maxCandidateCount: 200

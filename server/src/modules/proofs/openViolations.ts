@@ -10,8 +10,21 @@ export type ViolationSummary = { openCount: number; overdueCount: number; pendin
 /** A subquery of the agency's open violations. Of an item cited again at a site, it holds only the newest citation. */
 // oxlint-disable-next-line typescript/explicit-module-boundary-types -- Drizzle infers the columns from the builder.
 export function selectOpenViolations(executor: Executor, agencyId: string) {
+  // The limit makes PostgreSQL look up each violation's inspection. It overestimates the open violations tenfold, and
+  // for a plain join would read every inspection.
+  const citation = executor
+    .select({
+      siteId: inspections.siteId,
+      citedOn: submittedInspectionDate.as('cited_on'),
+      submittedAt: inspections.submittedAt
+    })
+    .from(inspections)
+    .where(and(eq(inspections.id, violations.inspectionId), eq(inspections.agencyId, agencyId), isSubmittedInspection))
+    .limit(1)
+    .as('citation')
+
   return executor
-    .selectDistinctOn([inspections.siteId, violations.libraryItemId], {
+    .selectDistinctOn([citation.siteId, violations.libraryItemId], {
       id: violations.id,
       inspectionId: violations.inspectionId,
       code: violations.code,
@@ -19,13 +32,13 @@ export function selectOpenViolations(executor: Executor, agencyId: string) {
       severity: violations.severity,
       isRepeat: violations.isRepeat,
       correctBy: violations.correctBy,
-      siteId: inspections.siteId,
-      citedOn: submittedInspectionDate.as('cited_on')
+      siteId: citation.siteId,
+      citedOn: citation.citedOn
     })
     .from(violations)
-    .innerJoin(inspections, eq(inspections.id, violations.inspectionId))
-    .where(and(eq(inspections.agencyId, agencyId), isSubmittedInspection, isUncorrectedViolation))
-    .orderBy(inspections.siteId, violations.libraryItemId, desc(inspections.inspectedOn), desc(inspections.submittedAt))
+    .crossJoinLateral(citation)
+    .where(isUncorrectedViolation)
+    .orderBy(citation.siteId, violations.libraryItemId, desc(citation.citedOn), desc(citation.submittedAt))
     .as('open_violations')
 }
 

@@ -14,7 +14,7 @@ export async function stageRows<Values extends object>(
   rows: AsyncIterable<Numbered<Values>>,
   createInsert: (batchJson: string) => SQL
 ): Promise<void> {
-  await transaction.execute(sql`set local jit = off; set local work_mem = '64MB'`)
+  await transaction.execute(sql`set local work_mem = '64MB'`)
   let batch: object[] = []
   let pendingInsert: Promise<unknown> = Promise.resolve()
   async function sendBatch(): Promise<void> {

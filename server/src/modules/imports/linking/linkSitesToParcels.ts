@@ -158,8 +158,6 @@ export async function linkSitesToParcels(
   agencyId: string,
   siteIds?: string[]
 ): Promise<void> {
-  // PostGIS functions have high cost estimates, which trigger JIT compilation that takes longer than the queries.
-  await transaction.execute(sql`set local jit = off`)
   const siteCount = await stagePendingSites(transaction, agencyId, siteIds)
   if (siteCount === 0) return
 

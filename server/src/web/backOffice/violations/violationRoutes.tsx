@@ -1,5 +1,5 @@
 import { countDaysBetween, formatCount, SEVERITIES, SEVERITY_LABELS } from '@placard/core'
-import { and, eq, lt } from 'drizzle-orm'
+import { and, eq, lt, sql } from 'drizzle-orm'
 import { Hono } from 'hono'
 import { CircleCheck, FileCheck } from 'lucide-static'
 import { proofs, sites } from '../../../database/schema'
@@ -40,16 +40,20 @@ function selectRows(context: BackOfficeContext, isOverdueOnly: boolean) {
   const openViolations = selectOpenViolations(database, agency.id)
   const { id, inspectionId, siteId, code, title, severity, isRepeat, correctBy, citedOn } = openViolations
   const selectedSeverity = SEVERITIES.find(candidate => candidate === context.req.query('severity'))
+  // Unlike a join, a subquery runs only for the rows of the page.
+  const pendingProofId = database
+    .select({ id: proofs.id })
+    .from(proofs)
+    .where(and(eq(proofs.violationId, id), eq(proofs.status, 'pending')))
   return database
     .select({
       violation: { inspectionId, code, title, severity, isRepeat, correctBy },
       site: { id: sites.id, name: sites.name, address: sites.address },
       citedOn,
-      proofId: proofs.id
+      proofId: sql<string | null>`(${pendingProofId})`
     })
     .from(openViolations)
     .innerJoin(sites, eq(sites.id, siteId))
-    .leftJoin(proofs, and(eq(proofs.violationId, id), eq(proofs.status, 'pending')))
     .where(
       and(
         matchSearchText(context.req.query('q'), [sites.name, sites.address, code, title]),
