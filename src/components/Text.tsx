@@ -1,9 +1,10 @@
 import { TEXT_STYLES } from '@placard/core'
+import mapValues from 'lodash/mapValues'
 import type { ReactElement } from 'react'
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 
 import { type ColorName, FONT_FAMILIES, MAX_FONT_SCALE } from '@/constants/theme'
-import { useColors } from '@/hooks/useTheme'
+import { createStyles } from '@/hooks/useTheme'
 
 type TextProps = NativeTextProps & {
   variant?: keyof typeof TEXT_STYLES
@@ -24,19 +25,30 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const colors = useColors()
-  const { fontSize, lineHeight, fontWeight } = TEXT_STYLES[variant]
+  const colorStyles = useColorStyles()
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        { color: colors[color], fontFamily: FONT_FAMILIES[weight ?? fontWeight], fontSize, lineHeight },
-        variant === 'sectionLabel' && { letterSpacing: 0.8, textTransform: 'uppercase' },
-        isTabular && { fontVariant: ['tabular-nums'] },
-        isCentered && { textAlign: 'center' },
+        colorStyles[color],
+        sizeStyles[variant],
+        weightStyles[weight ?? TEXT_STYLES[variant].fontWeight],
+        variant === 'sectionLabel' && styles.sectionLabel,
+        isTabular && styles.tabular,
+        isCentered && styles.centered,
         style
       ]}
       {...props}
     />
   )
 }
+
+const useColorStyles = createStyles(colors => mapValues(colors, color => ({ color })))
+const sizeStyles = StyleSheet.create(mapValues(TEXT_STYLES, ({ fontSize, lineHeight }) => ({ fontSize, lineHeight })))
+const weightStyles = StyleSheet.create(mapValues(FONT_FAMILIES, fontFamily => ({ fontFamily })))
+
+const styles = StyleSheet.create({
+  sectionLabel: { letterSpacing: 0.8, textTransform: 'uppercase' },
+  tabular: { fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' }
+})

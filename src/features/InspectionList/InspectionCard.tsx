@@ -10,35 +10,30 @@ import { InspectionTypeTile } from '@/components/InspectionTypeTile'
 import { Row } from '@/components/Row'
 import { StatusBadge, SyncBadge } from '@/components/StatusBadges'
 import { Text } from '@/components/Text'
-import { useSettings } from '@/hooks/useSettings'
-import { useToday } from '@/hooks/useToday'
+import type { Settings } from '@/domain/entities/records'
 import { formatDistance, formatShortDate, joinParts } from '@/utils/format'
 
 import { isOverdue } from './getListItems'
 import type { VisibleInspection } from './selectInspections'
 
-export const InspectionCard = memo(function InspectionCard({
-  inspection
-}: {
-  inspection: VisibleInspection
-}): ReactElement {
+/** The list passes `today` and `user`, so that each card needs no subscription of its own. */
+type InspectionCardProps = { inspection: VisibleInspection; today: string; user: Settings['user'] | undefined }
+
+export const InspectionCard = memo(function InspectionCard(props: InspectionCardProps): ReactElement {
   const router = useRouter()
   return (
-    <Card testID="inspection-card" onPress={() => router.navigate(`/inspections/${inspection.id}`)}>
-      <InspectionCardContent inspection={inspection} />
+    <Card testID="inspection-card" onPress={() => router.navigate(`/inspections/${props.inspection.id}`)}>
+      <InspectionCardContent {...props} />
     </Card>
   )
 })
 
-type InspectionCardContentProps = {
-  inspection: VisibleInspection
+type InspectionCardContentProps = InspectionCardProps & {
   /** Takes the top corner. The distance then follows the address. */
   trailing?: ReactNode
 }
 
-export function InspectionCardContent({ inspection, trailing }: InspectionCardContentProps): ReactElement {
-  const today = useToday()
-  const user = useSettings()?.user
+export function InspectionCardContent({ inspection, today, user, trailing }: InspectionCardContentProps): ReactElement {
   const { distanceMeters, status, syncState } = inspection
   const distance = distanceMeters === null ? null : formatDistance(distanceMeters)
   const isLate = isOverdue(inspection, today)

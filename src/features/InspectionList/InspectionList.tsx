@@ -1,13 +1,15 @@
 import { SPACING } from '@placard/core'
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list'
 import { useScrollToTop } from 'expo-router'
-import { type ReactElement, useEffect, useMemo, useRef } from 'react'
+import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { SectionLabel } from '@/components/SectionLabel'
 import { CONTENT_COLUMN } from '@/constants/theme'
 import { useSyncRefreshControl } from '@/features/SyncQueue/useSyncRefreshControl'
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight'
+import { useRenderedItems } from '@/hooks/useRenderedItems'
+import { useSettings } from '@/hooks/useSettings'
 import { useToday } from '@/hooks/useToday'
 import { createSearchPredicate } from '@/utils/createSearchPredicate'
 import { formatNumber, joinParts } from '@/utils/format'
@@ -27,6 +29,7 @@ type InspectionListProps = { inspections: VisibleInspection[]; sortKey: SortKey;
 
 export function InspectionList({ inspections, sortKey, query }: InspectionListProps): ReactElement {
   const today = useToday()
+  const user = useSettings()?.user
   const { filter } = useListCriteria()
   const refreshControl = useSyncRefreshControl()
   const keyboardHeight = useKeyboardHeight()
@@ -40,6 +43,23 @@ export function InspectionList({ inspections, sortKey, query }: InspectionListPr
     )
     return getListItems(matches, sortKey, today)
   }, [inspections, query, sortKey, today])
+  const renderedItems = useRenderedItems(items, listRef)
+
+  const renderItem = useCallback(
+    ({ item }: ListRenderItemInfo<ListItem>) => (
+      <View style={styles.item}>
+        {item.kind === 'header' ? (
+          <SectionLabel
+            label={joinParts(item.title, formatNumber(item.count))}
+            color={item.isUrgent ? 'danger' : 'textSecondary'}
+          />
+        ) : (
+          <InspectionCard inspection={item.inspection} today={today} user={user} />
+        )}
+      </View>
+    ),
+    [today, user]
+  )
 
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filter, query, sortKey])
 
@@ -58,7 +78,7 @@ export function InspectionList({ inspections, sortKey, query }: InspectionListPr
   return (
     <FlashList
       ref={listRef}
-      data={items}
+      data={renderedItems}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
@@ -70,21 +90,6 @@ export function InspectionList({ inspections, sortKey, query }: InspectionListPr
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
     />
-  )
-}
-
-function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
-  return (
-    <View style={styles.item}>
-      {item.kind === 'header' ? (
-        <SectionLabel
-          label={joinParts(item.title, formatNumber(item.count))}
-          color={item.isUrgent ? 'danger' : 'textSecondary'}
-        />
-      ) : (
-        <InspectionCard inspection={item.inspection} />
-      )}
-    </View>
   )
 }
 

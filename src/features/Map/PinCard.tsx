@@ -11,7 +11,9 @@ import { Row } from '@/components/Row'
 import { Text } from '@/components/Text'
 import { InspectionCardContent } from '@/features/InspectionList/InspectionCard'
 import type { VisibleInspection } from '@/features/InspectionList/selectInspections'
+import { useSettings } from '@/hooks/useSettings'
 import { createStyles } from '@/hooks/useTheme'
+import { useToday } from '@/hooks/useToday'
 
 import { CloseButton } from './CardHeader'
 import { DirectionsButton } from './DirectionsButton'
@@ -24,6 +26,8 @@ type Props = { inspections: VisibleInspection[]; onClose: () => void }
 export function PinCard({ inspections, onClose }: Props): ReactElement | null {
   const styles = useStyles()
   const router = useRouter()
+  const today = useToday()
+  const user = useSettings()?.user
   const { width } = useWindowDimensions()
   const [selectedId, setSelectedId] = useState<string>()
   const index = Math.max(
@@ -53,7 +57,12 @@ export function PinCard({ inspections, onClose }: Props): ReactElement | null {
           <IconButton icon={ChevronRight} label="Next inspection" color="accent" onPress={() => selectByOffset(1)} />
         </Row>
       ) : null}
-      <InspectionCardContent inspection={inspection} trailing={<CloseButton onPress={onClose} />} />
+      <InspectionCardContent
+        inspection={inspection}
+        today={today}
+        user={user}
+        trailing={<CloseButton onPress={onClose} />}
+      />
       <Row isWrapping style={styles.actions}>
         <DirectionsButton destination={inspection.site} isIconOnly={width < MIN_WIDTH_FOR_TWO_LABELS} />
         <Button

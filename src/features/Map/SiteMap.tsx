@@ -1,5 +1,5 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off'
-import { type ReactElement, useMemo } from 'react'
+import { type ReactElement, useEffect, useMemo, useState } from 'react'
 import { View } from 'react-native'
 
 import { Icon } from '@/components/Icon'
@@ -17,6 +17,8 @@ import { useBasemapUri } from './useBasemap'
 const PADDING = { top: 20, right: 20, bottom: 20, left: 20 }
 /** In degrees, about 50 m. */
 const MIN_SPAN = 0.0005
+/** Creating a map view is slow, so it waits until the screen has slid in. */
+const MOUNT_DELAY_MS = 350
 
 type Props = {
   site: Pick<Site, 'id' | 'name' | 'lat' | 'lon' | 'parcel'>
@@ -32,6 +34,12 @@ export function SiteMap({ site: { id, name, lat, lon, parcel }, status, height =
   const colorScheme = useColorSchemeName()
   const basemapUri = useBasemapUri()
   const parcelGeometry = parcel?.geometry
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false)
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasDelayElapsed(true), MOUNT_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [])
 
   const view = useMemo((): { camera: MapCamera; selection: MapSelection } | undefined => {
     const coordinates = toLonLat({ lat, lon })
@@ -64,9 +72,9 @@ export function SiteMap({ site: { id, name, lat, lon, parcel }, status, height =
 
   return (
     <View accessible role="img" aria-label={`Map of ${name}`} style={[styles.container, { height }]}>
-      {basemapUri === undefined ? null : (
+      {hasDelayElapsed && basemapUri !== undefined ? (
         <MapView {...view} colorScheme={colorScheme} basemapUri={basemapUri} isInteractive={false} />
-      )}
+      ) : null}
       {basemapUri ? <Attribution /> : null}
     </View>
   )

@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { Chip, ChipBar } from '@/components/Chip'
@@ -16,7 +16,12 @@ type LibraryChipsProps = {
   onChange: (filter: LibraryFilter) => void
 }
 
-export function LibraryChips({ totalCount, categories, filter, onChange }: LibraryChipsProps): ReactElement {
+export const LibraryChips = memo(function LibraryChips({
+  totalCount,
+  categories,
+  filter,
+  onChange
+}: LibraryChipsProps): ReactElement {
   const styles = useStyles()
   const options: { label: string; value: LibraryFilter }[] = [
     { label: `All ${formatNumber(totalCount)}`, value: { kind: 'all' } },
@@ -41,6 +46,6 @@ export function LibraryChips({ totalCount, categories, filter, onChange }: Libra
       </View>
     </View>
   )
-}
+})
 
 const useStyles = createStyles(colors => ({ bar: { borderBottomColor: colors.border, borderBottomWidth: 1 } }))

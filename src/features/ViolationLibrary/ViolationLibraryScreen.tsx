@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
 import { useRouter } from 'expo-router'
-import { useDeferredValue, useState, type ReactElement } from 'react'
+import { useCallback, useState, type ReactElement } from 'react'
 import { Keyboard } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -13,6 +13,7 @@ import type { LibraryItem } from '@/domain/entities/records'
 import { InspectionLoader, type InspectionProps } from '@/features/InspectionDetail/InspectionLoader'
 import { getViolationHref, type EditorMode } from '@/features/InspectionDetail/routes'
 import { useGoBack } from '@/hooks/useGoBack'
+import { useRenderedItems } from '@/hooks/useRenderedItems'
 
 import { LibraryChips } from './LibraryChips'
 import { LibraryEmptyState } from './LibraryEmptyState'
@@ -21,6 +22,8 @@ import { useLibraryItems, type LibraryFilter } from './useLibraryItems'
 import { useLibraryPosition } from './useLibraryPosition'
 
 const TITLE = 'Violation library'
+/** About one row. Every row drawn beyond the screen renders again on each keystroke. */
+const DRAW_DISTANCE = 100
 
 export function ViolationLibraryScreen(): ReactElement {
   return <InspectionLoader title={TITLE} Content={ViolationLibrary} />
@@ -32,19 +35,27 @@ function ViolationLibrary({ detail: { inspection } }: InspectionProps): ReactEle
   const insets = useSafeAreaInsets()
   const [query, setQuery] = useState('')
   const [filter, setFilter] = useState<LibraryFilter>({ kind: 'all' })
-  const appliedQuery = useDeferredValue(query)
   const { status, refetch, totalCount, categories, visibleItems, prepareSearch } = useLibraryItems(
     inspection.typeId,
-    appliedQuery,
+    query,
     filter
   )
   const { listRef, selectedItemId, savePosition, restorePosition } = useLibraryPosition(inspection.id, visibleItems)
+  const renderedItems = useRenderedItems(visibleItems, listRef)
   const recordedItemIds = new Set(inspection.violations.map(violation => violation.libraryItemId))
 
+  // Stable, so that a keystroke does not render the chips again.
+  const changeFilter = useCallback(
+    (nextFilter: LibraryFilter) => {
+      listRef.current?.scrollToTop({ animated: false })
+      setFilter(nextFilter)
+    },
+    [listRef]
+  )
+
   function changeCriteria(nextQuery: string, nextFilter: LibraryFilter): void {
-    listRef.current?.scrollToTop({ animated: false })
+    changeFilter(nextFilter)
     setQuery(nextQuery)
-    setFilter(nextFilter)
   }
 
   function openEditor(item: LibraryItem, mode?: EditorMode): void {
@@ -65,18 +76,13 @@ function ViolationLibrary({ detail: { inspection } }: InspectionProps): ReactEle
         />
       </ScreenHeader>
       {totalCount > 0 ? (
-        <LibraryChips
-          totalCount={totalCount}
-          categories={categories}
-          filter={filter}
-          onChange={next => changeCriteria(query, next)}
-        />
+        <LibraryChips totalCount={totalCount} categories={categories} filter={filter} onChange={changeFilter} />
       ) : null}
       {status === 'success' ? (
         <FlashList
           ref={listRef}
           testID="library-list"
-          data={visibleItems}
+          data={renderedItems}
           keyExtractor={item => item.id}
           renderItem={({ item }) => (
             <LibraryRow
@@ -88,9 +94,10 @@ function ViolationLibrary({ detail: { inspection } }: InspectionProps): ReactEle
             />
           )}
           ListEmptyComponent={
-            <LibraryEmptyState totalCount={totalCount} query={appliedQuery} filter={filter} onChange={changeCriteria} />
+            <LibraryEmptyState totalCount={totalCount} query={query} filter={filter} onChange={changeCriteria} />
           }
           contentContainerStyle={{ paddingBottom: insets.bottom }}
+          drawDistance={DRAW_DISTANCE}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}

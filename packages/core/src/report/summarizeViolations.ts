@@ -1,8 +1,10 @@
 import type { ViolationStatus } from '../enums'
 
+const numberFormatter = new Intl.NumberFormat('en-US')
+
 /** Returns `count` with the regular English plural of `noun`. Hermes has no `Intl.PluralRules`. */
 export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? noun : `${noun}s`}`
+  return `${numberFormatter.format(count)} ${count === 1 ? noun : `${noun}s`}`
 }
 
 /** The sentence that opens an inspection's findings. An item marked Not observed is not a violation. */

@@ -1,0 +1,23 @@
+import type { FlashListRef } from '@shopify/flash-list'
+import { useIsFocused } from 'expo-router'
+import { useDeferredValue, useMemo, type RefObject } from 'react'
+
+/** Fills the screen even if the visible rows shrink meanwhile. */
+const EXTRA_ITEM_COUNT = 2
+
+/**
+ * The `data` of a long FlashList: all `items`, or while its screen is covered, none past the visible ones. A navigator
+ * may hide that screen with `display: none`, where each row measures 0 and FlashList would mount every one.
+ */
+export function useRenderedItems<Item>(items: Item[], listRef: RefObject<FlashListRef<Item> | null>): Item[] {
+  const isFocused = useIsFocused()
+  // The other items return one render after the focus, once the visible rows have been measured again.
+  const hasAllItems = useDeferredValue(isFocused) && isFocused
+
+  return useMemo(() => {
+    if (hasAllItems) return items
+    const lastVisibleIndex = listRef.current?.computeVisibleIndices().endIndex ?? 0
+
+    return items.slice(0, lastVisibleIndex + 1 + EXTRA_ITEM_COUNT)
+  }, [hasAllItems, items, listRef])
+}
