@@ -16,6 +16,7 @@ export function useRenderedItems<Item>(items: Item[], listRef: RefObject<FlashLi
 
   return useMemo(() => {
     if (hasAllItems) return items
+    // oxlint-disable-next-line react/refs -- An effect would run after the hidden list has measured its rows.
     const lastVisibleIndex = listRef.current?.computeVisibleIndices().endIndex ?? 0
 
     return items.slice(0, lastVisibleIndex + 1 + EXTRA_ITEM_COUNT)

@@ -3,7 +3,7 @@ import without from 'lodash/without'
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import X from 'lucide-react-native/icons/x'
-import { type ReactElement, useState } from 'react'
+import { memo, type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 
 import { Chip, ChipBar } from '@/components/Chip'
@@ -22,7 +22,7 @@ import { SortSheet } from './SortSheet'
 type ActiveFilter = { key: string; label: string; removal: Partial<InspectionFilter> }
 
 /** The buttons that open the sort and filter sheets, then one removable chip per active filter. */
-export function CriteriaBar({ sortKey }: { sortKey: SortKey }): ReactElement {
+export const CriteriaBar = memo(function CriteriaBar({ sortKey }: { sortKey: SortKey }): ReactElement {
   const { filter, updateFilter } = useListCriteria()
   const activeFilters = getActiveFilters(filter, useSettings(), useToday())
   const [openSheet, setOpenSheet] = useState<'sort' | 'filter' | null>(null)
@@ -56,7 +56,7 @@ export function CriteriaBar({ sortKey }: { sortKey: SortKey }): ReactElement {
       {openSheet === 'filter' ? <FilterSheet onClose={() => setOpenSheet(null)} /> : null}
     </View>
   )
-}
+})
 
 function getActiveFilters(filter: InspectionFilter, settings: Settings | undefined, today: string): ActiveFilter[] {
   const dateFilters: ActiveFilter[] = hasDateFilter(filter)

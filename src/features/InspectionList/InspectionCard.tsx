@@ -51,7 +51,7 @@ export function InspectionCardContent({ inspection, today, user, trailing }: Ins
               {inspection.site.name}
             </Text>
             {distance && !trailing ? (
-              <Text variant="secondary" color="textSecondary">
+              <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.4}>
                 {distance}
               </Text>
             ) : null}

@@ -1,7 +1,7 @@
 import { hasReachedStatus } from '@placard/core'
 import { useRouter } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 
 import { Avatar } from '@/components/Avatar'
 import { IconButton } from '@/components/IconButton'
@@ -20,7 +20,11 @@ import { formatDayHeading, getInitials, joinParts } from '@/utils/format'
 
 type ListHeaderProps = { allInspections: InspectionSummary[]; query: string; onChangeQuery: (query: string) => void }
 
-export function ListHeader({ allInspections, query, onChangeQuery }: ListHeaderProps): ReactElement {
+export const ListHeader = memo(function ListHeader({
+  allInspections,
+  query,
+  onChangeQuery
+}: ListHeaderProps): ReactElement {
   const styles = useStyles()
   const isNarrow = useIsNarrowScreen()
   const router = useRouter()
@@ -73,7 +77,7 @@ export function ListHeader({ allInspections, query, onChangeQuery }: ListHeaderP
       </Row>
     </ScreenHeader>
   )
-}
+})
 
 const useStyles = createStyles(colors => ({
   account: { alignItems: 'center', justifyContent: 'center' },

@@ -1,5 +1,3 @@
-import sortBy from 'lodash/sortBy'
-
 import type { InspectionSummary } from '@/database/queries/inspectionSummaries'
 import type { Coordinates } from '@/domain/ports/LocationProvider'
 import { normalizeText } from '@/utils/createSearchPredicate'
@@ -31,7 +29,21 @@ export function selectInspections(
     const distanceMeters = position && lat !== null && lon !== null ? getDistanceMeters(position, { lat, lon }) : null
     return { ...inspection, distanceMeters }
   })
-  return sortBy(visibleInspections, [SORT_VALUE_GETTERS[sortKey], 'scheduledDate', 'site.name', 'id'])
+  return visibleInspections
+    .map(inspection => ({ inspection, sortValue: SORT_VALUE_GETTERS[sortKey](inspection) }))
+    .sort(
+      (first, second) =>
+        compareValues(first.sortValue, second.sortValue) ||
+        compareValues(first.inspection.scheduledDate, second.inspection.scheduledDate) ||
+        compareValues(first.inspection.site.name, second.inspection.site.name) ||
+        compareValues(first.inspection.id, second.inspection.id)
+    )
+    .map(({ inspection }) => inspection)
+}
+
+function compareValues(first: string | number, second: string | number): number {
+  if (first === second) return 0
+  return first < second ? -1 : 1
 }
 
 export function filterInspections(

@@ -104,7 +104,7 @@ function ViolationLibrary({ detail: { inspection } }: InspectionProps): ReactEle
           onLoad={restorePosition}
         />
       ) : (
-        <ScreenScrollView>
+        <ScreenScrollView contentContainerStyle={{ paddingHorizontal: 0, paddingTop: 0 }}>
           {status === 'error' ? (
             <ErrorState title="The library didn’t open" onRetry={refetch} />
           ) : (
