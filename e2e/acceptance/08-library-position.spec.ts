@@ -57,3 +57,11 @@ test('reopening the library returns to the item that was selected last', async (
   await expect(page.getByTestId('highlighted-library-row')).toContainText('A-40')
   await expect.poll(() => getRowTop(row)).toBe(rowTop)
 })
+
+test('covering the library with Edit leaves the rows below the screen unmounted', async ({ phone: { page } }) => {
+  await getButton(page, 'Edit A-1').click()
+  await getButton(page, 'Close').click()
+
+  await expect(page.getByTestId('highlighted-library-row')).toBeVisible()
+  expect(await page.getByTestId('library-row').count()).toBeLessThan(50)
+})

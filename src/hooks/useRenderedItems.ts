@@ -14,11 +14,16 @@ export function useRenderedItems<Item>(items: Item[], listRef: RefObject<FlashLi
   // The other items return one render after the focus, once the visible rows have been measured again.
   const hasAllItems = useDeferredValue(isFocused) && isFocused
 
-  return useMemo(() => {
-    if (hasAllItems) return items
+  const coveredItemCount = useMemo(() => {
+    if (hasAllItems) return null
     // oxlint-disable-next-line react/refs -- An effect would run after the hidden list has measured its rows.
     const lastVisibleIndex = listRef.current?.computeVisibleIndices().endIndex ?? 0
 
-    return items.slice(0, lastVisibleIndex + 1 + EXTRA_ITEM_COUNT)
-  }, [hasAllItems, items, listRef])
+    return lastVisibleIndex + 1 + EXTRA_ITEM_COUNT
+  }, [hasAllItems, listRef])
+
+  return useMemo(
+    () => (coveredItemCount === null ? items : items.slice(0, coveredItemCount)),
+    [coveredItemCount, items]
+  )
 }

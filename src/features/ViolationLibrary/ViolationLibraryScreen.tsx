@@ -13,7 +13,6 @@ import type { LibraryItem } from '@/domain/entities/records'
 import { InspectionLoader, type InspectionProps } from '@/features/InspectionDetail/InspectionLoader'
 import { getViolationHref, type EditorMode } from '@/features/InspectionDetail/routes'
 import { useGoBack } from '@/hooks/useGoBack'
-import { useRenderedItems } from '@/hooks/useRenderedItems'
 
 import { LibraryChips } from './LibraryChips'
 import { LibraryEmptyState } from './LibraryEmptyState'
@@ -40,8 +39,10 @@ function ViolationLibrary({ detail: { inspection } }: InspectionProps): ReactEle
     query,
     filter
   )
-  const { listRef, selectedItemId, savePosition, restorePosition } = useLibraryPosition(inspection.id, visibleItems)
-  const renderedItems = useRenderedItems(visibleItems, listRef)
+  const { listRef, renderedItems, selectedItemId, savePosition, restorePosition } = useLibraryPosition(
+    inspection.id,
+    visibleItems
+  )
   const recordedItemIds = new Set(inspection.violations.map(violation => violation.libraryItemId))
 
   // Stable, so that a keystroke does not render the chips again.

@@ -1,9 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list'
-import { useIsFocused } from 'expo-router'
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react'
 import { create } from 'zustand'
 
 import type { LibraryItem } from '@/domain/entities/records'
+import { useRenderedItems } from '@/hooks/useRenderedItems'
 
 /**
  * `scrollOffset` is measured from the top of the item's row. The list only estimates the height of rows that it has
@@ -16,6 +16,7 @@ const usePositionStore = create<Record<string, LibraryPosition>>(() => ({}))
 
 type LibraryPositionControls = {
   listRef: RefObject<FlashListRef<LibraryItem> | null>
+  renderedItems: LibraryItem[]
   selectedItemId: string | undefined
   savePosition: (item: LibraryItem) => void
   restorePosition: () => void
@@ -25,7 +26,8 @@ type LibraryPositionControls = {
 export function useLibraryPosition(inspectionId: string, items: LibraryItem[]): LibraryPositionControls {
   const listRef = useRef<FlashListRef<LibraryItem>>(null)
   const position = usePositionStore(positions => positions[inspectionId])
-  const isFocused = useIsFocused()
+  const renderedItems = useRenderedItems(items, listRef)
+  const isShown = renderedItems === items
 
   function savePosition(item: LibraryItem): void {
     const list = listRef.current
@@ -39,10 +41,10 @@ export function useLibraryPosition(inspectionId: string, items: LibraryItem[]): 
       void listRef.current?.scrollToIndex({ index, viewOffset: position.scrollOffset, animated: false })
   }
 
-  const handleFocus = useEffectEvent(restorePosition)
+  const handleShow = useEffectEvent(restorePosition)
   useEffect(() => {
-    if (isFocused) handleFocus()
-  }, [isFocused])
+    if (isShown) handleShow()
+  }, [isShown])
 
-  return { listRef, selectedItemId: position?.itemId, savePosition, restorePosition }
+  return { listRef, renderedItems, selectedItemId: position?.itemId, savePosition, restorePosition }
 }
