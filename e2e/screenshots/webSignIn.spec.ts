@@ -45,8 +45,9 @@ test('the set-password page', async ({ database, inbox, page, scenario: { agency
   await page.goto('/admin/unknown')
   await captureWebPage(page, 'back-office-not-found')
 
-  await page.goto(`/admin/people/${inspector.id}`)
-  await page.getByRole('button', { name: /password/i }).click()
+  await page.goto('/admin/people')
+  await page.getByRole('row', { name: inspector.email }).getByRole('link', { name: inspector.displayName }).click()
+  await page.getByRole('button', { name: 'Send a password reset link' }).click()
   await expect.poll(() => inbox.getMessagesTo(inspector.email)).toHaveLength(1)
   const [link = ''] = /http\S+set-password\S+/.exec(inbox.getMessagesTo(inspector.email)[0]?.text ?? '') ?? []
   await page.goto(link)
