@@ -9,3 +9,5 @@ export const DRAFT_KEYS = {
   signature: (inspectionId: string): string => `signature/${inspectionId}`,
   violation: (inspectionId: string, libraryItemId: string): string => `violation/${inspectionId}/${libraryItemId}`
 }
+
+export type NoteDraft = { noteId: string; text: string }

@@ -3,6 +3,7 @@ import { deleteUnusedSites } from '@/database/queries/sites'
 
 import type { SyncPage } from '../../entities/records'
 import type { UserDependencies } from '../dependencies'
+import { showOrphanedDrafts } from '../drafts/showOrphanedDrafts'
 import { applySyncPage } from './applySyncPage'
 import { readCursor, removeCursor, saveCursor } from './storedCursor'
 
@@ -41,6 +42,7 @@ async function downloadPages(dependencies: Dependencies, cursorId: string, obser
       // that cursor could hide the later removal of an inspection that the page added.
       removeCursor(dependencies)
       await applySyncPage(dependencies.database, page)
+      if (page.inspectionIds) await showOrphanedDrafts(dependencies)
       observer.onDataChange()
     }
     observer.onDownloadProgress(countRecords(page))

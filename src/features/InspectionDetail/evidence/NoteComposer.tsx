@@ -8,7 +8,7 @@ import { Keyboard, StyleSheet, View } from 'react-native'
 import { IconButton } from '@/components/IconButton'
 import { ActionBar } from '@/components/Screen'
 import { TextField } from '@/components/TextField'
-import { DRAFT_KEYS } from '@/domain/entities/draftKeys'
+import { DRAFT_KEYS, type NoteDraft } from '@/domain/entities/draftKeys'
 import { saveNote } from '@/domain/useCases/notes/saveNote'
 import { useAction } from '@/hooks/useAction'
 import { useDraft } from '@/hooks/useDraft'
@@ -17,8 +17,6 @@ import { useServices } from '@/services'
 import { usePhotoCapture } from './usePhotoCapture'
 
 /** The id belongs to the draft, so that saving it twice makes one note. */
-type NoteDraft = { noteId: string; text: string }
-
 export function NoteComposer({ inspectionId }: { inspectionId: string }): ReactElement {
   const { crypto, haptics } = useServices()
   const { draft, setDraft } = useDraft<NoteDraft>(DRAFT_KEYS.newNote(inspectionId))
