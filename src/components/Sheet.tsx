@@ -6,7 +6,7 @@ import { Modal, ScrollView, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { CONTENT_COLUMN, SCRIM_COLOR } from '@/constants/theme'
+import { CONTENT_COLUMN, MAX_FIXED_FONT_SCALE, SCRIM_COLOR } from '@/constants/theme'
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight'
 import { createStyles } from '@/hooks/useTheme'
 
@@ -92,11 +92,16 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput, footer, child
             >
               <Row style={styles.header}>
                 <View style={styles.fill}>
-                  <Text role="heading" variant="heading">
+                  <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
                     {title}
                   </Text>
                   {subtitle ? (
-                    <Text variant="secondary" color="textSecondary" numberOfLines={3}>
+                    <Text
+                      variant="secondary"
+                      color="textSecondary"
+                      numberOfLines={3}
+                      maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+                    >
                       {subtitle}
                     </Text>
                   ) : null}

@@ -3,6 +3,8 @@ export const LAYOUT_CSS = /* css */ `
 body { margin: 0; background: var(--color-background); color: var(--color-text); font: var(--font-body); overflow-wrap: break-word; -webkit-text-size-adjust: 100%; }
 h1, h2, h3, p, ul, ol, dl, dd, figure { margin: 0; }
 h1 { font: var(--font-screen-title); letter-spacing: -0.01em; }
+/* Only large text on a phone is this narrow. A long word would not fit at the full size. */
+@media (max-width: 16rem) { h1 { font: var(--font-heading); } }
 h2, h3 { font: var(--font-card-title); }
 strong { font-weight: 600; }
 img { max-width: 100%; }
