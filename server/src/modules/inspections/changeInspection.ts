@@ -6,23 +6,22 @@ import { getFirstRow } from '../../database/sqlHelpers'
 import { ApiError } from '../../errors'
 import { isAppUser } from '../auth/appUser'
 
+const isRequestedInspection = and(
+  eq(inspections.id, sql.placeholder('inspectionId')),
+  eq(inspections.agencyId, sql.placeholder('agencyId'))
+)
+const nextVersion = sql`${inspections.version} + 1`
+
 const selectForUpdate = definePreparedQuery(connection =>
-  connection
-    .select()
-    .from(inspections)
-    .where(
-      and(eq(inspections.id, sql.placeholder('inspectionId')), eq(inspections.agencyId, sql.placeholder('agencyId')))
-    )
-    .for('no key update')
-    .prepare('lock_inspection')
+  connection.select().from(inspections).where(isRequestedInspection).for('no key update').prepare('lock_inspection')
 )
 
 const incrementVersion = definePreparedQuery(connection =>
   connection
     .update(inspections)
-    .set({ version: sql`${inspections.version} + 1` })
-    .where(eq(inspections.id, sql.placeholder('id')))
-    .returning({ version: inspections.version })
+    .set({ version: nextVersion })
+    .where(isRequestedInspection)
+    .returning()
     .prepare('increment_inspection_version')
 )
 
@@ -36,6 +35,19 @@ export async function lockInspection(
   return inspection
 }
 
+/**
+ * Like `lockInspection`, for a change to a child row. It increments the stored version in the same statement, and
+ * returns the inspection with its earlier version.
+ */
+export async function lockAndIncrementVersion(
+  transaction: Transaction,
+  agencyId: string,
+  inspectionId: string
+): Promise<Inspection | undefined> {
+  const [inspection] = await incrementVersion(transaction).execute({ agencyId, inspectionId })
+  return inspection && { ...inspection, version: inspection.version - 1 }
+}
+
 export function assertInspectionOpen(inspection: Inspection): void {
   if (inspection.cancelledAt) throw new ApiError('inspection_cancelled', `Inspection ${inspection.id} is cancelled`)
   if (inspection.status === 'submitted')
@@ -46,10 +58,14 @@ export function assertInspectionOpen(inspection: Inspection): void {
 export async function updateInspection(
   transaction: Transaction,
   inspection: Inspection,
-  changes?: Partial<Inspection>
+  changes: Partial<Inspection>
 ): Promise<number> {
-  if (changes) await transaction.update(inspections).set(changes).where(eq(inspections.id, inspection.id))
-  return getFirstRow(await incrementVersion(transaction).execute({ id: inspection.id })).version
+  const rows = await transaction
+    .update(inspections)
+    .set({ ...changes, version: nextVersion })
+    .where(eq(inspections.id, inspection.id))
+    .returning({ version: inspections.version })
+  return getFirstRow(rows).version
 }
 
 export async function reassignInspection(

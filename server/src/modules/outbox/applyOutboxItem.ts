@@ -1,6 +1,6 @@
 import type { Dependencies } from '../../dependencies'
 import type { AppUser } from '../auth/appUser'
-import { reassignInspection, updateInspection } from '../inspections/changeInspection'
+import { reassignInspection } from '../inspections/changeInspection'
 import { removeDeletedPhotoFiles } from '../photos/removeDeletedPhotoFiles'
 import type { Edit, EditContext } from './editContext'
 import { createUnscheduledInspection } from './edits/createUnscheduledInspection'
@@ -68,12 +68,9 @@ async function applyEdit(context: EditContext, item: EditItem): Promise<number> 
     case 'reassign_inspection':
       // The item's id becomes the Assignment's, so that the phone knows it before the next download.
       return reassignInspection(context.transaction, context.inspection, { ...item.payload, id: item.id })
-    default: {
-      // Updating the inspection first spares the child row's trigger from updating it too.
-      const version = await updateInspection(context.transaction, context.inspection)
+    default:
       await applyFieldEdit(context, item)
-      return version
-    }
+      return context.inspection.version + 1
   }
 }
 
@@ -86,7 +83,8 @@ export async function applyOutboxItem(
 ): Promise<number> {
   if (item.kind === 'create_inspection') return createUnscheduledInspection(dependencies, user, item)
 
-  const edit = { ...item, baseVersion, target: getEditTarget(item) }
+  const target = getEditTarget(item)
+  const edit = { ...item, baseVersion, target, incrementsVersionOnLock: 'recordKey' in target }
   const version = await runEdit(dependencies, user, edit, context => applyEdit(context, item))
   // Only after the commit: a rollback would bring the row back without its file.
   if (item.kind === 'delete_photo') await removeDeletedPhotoFiles(dependencies, item.inspectionId, item.payload.photoId)

@@ -21,4 +21,6 @@ export type Edit = {
   baseVersion: number | undefined
   /** A field edit names the record that it writes. A status transition or reassignment names the Assignment that the phone saw. */
   target: { recordKey: string } | { assignmentId: string }
+  /** True for a field edit, which always adds 1 to the version and so saves a statement. */
+  incrementsVersionOnLock?: boolean
 }

@@ -2,13 +2,13 @@ import type { Inspection } from '../../database/schema'
 import type { Dependencies } from '../../dependencies'
 import { ApiError } from '../../errors'
 import type { AppUser } from '../auth/appUser'
-import { lockInspection } from '../inspections/changeInspection'
+import { lockAndIncrementVersion, lockInspection } from '../inspections/changeInspection'
 import { getInspectionState } from '../inspections/getInspectionState'
 import { authorizeEdit, createForbiddenError, getSenderRole, type SenderRole } from './authorizeEdit'
 import type { Edit, EditContext } from './editContext'
 import { findAppliedVersion, recordAppliedEdit, recordRefusedEdit } from './editRecords'
 
-/** Writes the edit and returns the inspection's version after it. */
+/** Writes the edit and returns the inspection's version after it. It also runs for a repeat, which is rolled back. */
 type ApplyEdit = (context: EditContext) => Promise<number>
 
 /**
@@ -24,11 +24,9 @@ export async function runEdit(
   let evaluation: { inspection: Inspection; senderRole: SenderRole } | undefined
   try {
     return await dependencies.database.transaction(async transaction => {
-      const inspection = await lockInspection(transaction, user.agencyId, edit.inspectionId)
+      const lock = edit.incrementsVersionOnLock ? lockAndIncrementVersion : lockInspection
+      const inspection = await lock(transaction, user.agencyId, edit.inspectionId)
       if (!inspection) throw createForbiddenError(edit.inspectionId)
-
-      const appliedVersion = await findAppliedVersion(transaction, edit.id, user.id)
-      if (appliedVersion !== undefined) return appliedVersion
 
       const context = { dependencies, transaction, user, inspection }
       evaluation = { inspection, senderRole: await getSenderRole(context) }
@@ -45,7 +43,13 @@ export async function runEdit(
       return version
     })
   } catch (error) {
-    if (!(error instanceof ApiError) || !evaluation) throw error
+    if (!evaluation) throw error
+
+    // A repeat always fails and rolls back, at the latest on the unique index of the edit records. Looking it up only
+    // now saves every new edit a statement.
+    const appliedVersion = await findAppliedVersion(dependencies.database, edit.id, user.id)
+    if (appliedVersion !== undefined) return appliedVersion
+    if (!(error instanceof ApiError)) throw error
 
     const { inspection, senderRole } = evaluation
     if (error.code !== 'version_conflict')

@@ -4,6 +4,7 @@ import { photos } from '../../database/schema'
 import type { Dependencies } from '../../dependencies'
 import { ApiError } from '../../errors'
 import type { AppUser } from '../auth/appUser'
+import { findAppliedVersion } from '../outbox/editRecords'
 import { runEdit } from '../outbox/runEdit'
 import { createPhotoFiles, getPhotoKey, writePhotoFiles } from './photoFiles'
 import type { PhotoUpload } from './schemas'
@@ -16,10 +17,13 @@ export async function uploadPhoto(
 ): Promise<string> {
   if (file.size > MAX_PHOTO_BYTES)
     throw new ApiError('payload_too_large', `file has ${file.size} bytes; the limit is ${MAX_PHOTO_BYTES}`)
-  const files = await createPhotoFiles(await file.bytes(), MAX_PHOTO_EDGE_PIXELS)
 
   const { id, inspectionId, ...details } = photo
   const remoteKey = getPhotoKey(inspectionId, id)
+  // A rollback does not remove files, so the repeat of a photo that was since deleted must not write them again.
+  if ((await findAppliedVersion(dependencies.database, id, user.id)) !== undefined) return remoteKey
+
+  const files = await createPhotoFiles(await file.bytes(), MAX_PHOTO_EDGE_PIXELS)
   const edit = {
     id,
     inspectionId,
