@@ -14,7 +14,7 @@ const JANUARY = { from: '2027-01-01', to: '2027-01-31' }
 
 async function exportText(agency: Agency, request: ExportRequest) {
   const { content } = await createExportFile(server, { ...agency, cersRegulatorCode: '1042' }, request)
-  return String(content)
+  return new Response(content).text()
 }
 
 describe('createExportFile', () => {

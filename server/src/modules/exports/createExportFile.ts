@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream'
 import { getCalendarDate } from '@placard/core'
 import type { Agency } from '../../database/schema'
 import type { Dependencies } from '../../dependencies'
@@ -11,7 +12,11 @@ export const EXPORT_FORMATS = ['cers', 'lives', 'csv'] as const
 
 export type ExportRequest = { format: (typeof EXPORT_FORMATS)[number]; from: string; to: string }
 
-export type ExportFile = { fileName: string; contentType: string; content: string | Uint8Array<ArrayBuffer> }
+export type ExportFile = {
+  fileName: string
+  contentType: string
+  content: string | Uint8Array<ArrayBuffer> | ReadableStream
+}
 
 export const REGULATOR_CODE_PATTERN = /^[1-9]\d{3}$/
 
@@ -48,7 +53,9 @@ export async function createExportFile(
       return { fileName: `${baseName}.zip`, contentType: 'application/zip', content }
     }
     case 'csv': {
-      const content = await serializeCsv(readInspections(database, range))
+      // Streamed, because five years of a large county are about 150 MB.
+      const parts = Readable.from(serializeCsv(readInspections(database, range)), { objectMode: false })
+      const content = Readable.toWeb(parts) as ReadableStream
       return { fileName: `${baseName}.csv`, contentType: 'text/csv; charset=utf-8', content }
     }
   }

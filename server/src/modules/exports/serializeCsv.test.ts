@@ -1,11 +1,16 @@
+import { text } from 'node:stream/consumers'
 import { parse } from 'csv-parse/sync'
 import { describe, expect, it } from 'vitest'
 import { buildExportInspection, buildExportSite, buildExportViolation } from '../../../test/exportFactories'
 import type { ExportInspection } from './exportRecords'
 import { serializeCsv } from './serializeCsv'
 
+function readText(overrides: Partial<ExportInspection>) {
+  return text(serializeCsv([[buildExportInspection(overrides)]]))
+}
+
 async function exportRows(overrides: Partial<ExportInspection>) {
-  return parse(await serializeCsv([[buildExportInspection(overrides)]]), { bom: true, columns: true })
+  return parse(await readText(overrides), { bom: true, columns: true })
 }
 
 describe('serializeCsv', () => {
@@ -33,6 +38,6 @@ describe('serializeCsv', () => {
   it('quotes a comment with a line break, so that its second line starts no row', async () => {
     const violations = [buildExportViolation({ comment: 'Open\n=1+1' })]
 
-    expect(await serializeCsv([[buildExportInspection({ violations })]])).toContain(',"Open\n=1+1",')
+    expect(await readText({ violations })).toContain(',"Open\n=1+1",')
   })
 })

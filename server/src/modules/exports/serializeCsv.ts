@@ -37,9 +37,8 @@ function getRows(inspection: ExportInspection): Row[] {
   return inspection.violations.map(violation => ({ inspection, violation }))
 }
 
-/** Returns one row for each violation, and one for each inspection without violations. */
-export async function serializeCsv(batches: InspectionBatches): Promise<string> {
-  let csv = BYTE_ORDER_MARK + serializeCsvHeader(COLUMNS)
-  for await (const batch of batches) csv += serializeCsvRows(COLUMNS, batch.flatMap(getRows))
-  return csv
+/** Yields the file in parts, with one row for each violation and one for each inspection without violations. */
+export async function* serializeCsv(batches: InspectionBatches): AsyncGenerator<string> {
+  yield BYTE_ORDER_MARK + serializeCsvHeader(COLUMNS)
+  for await (const batch of batches) yield serializeCsvRows(COLUMNS, batch.flatMap(getRows))
 }
