@@ -32,6 +32,7 @@ demoTest("a supervisor's list", async ({ phone }) => {
   const { page } = phone
   await phone.signIn(TEST_LOGINS.priya)
   await page.getByLabel('Search site, address or CERS ID').fill('school')
+  await expect(page.getByTestId('inspection-card').filter({ visible: true })).toHaveCount(1)
   await captureAppScreen(page, 'list-supervisor')
 
   await page.getByRole('button', { name: 'Filters' }).click()

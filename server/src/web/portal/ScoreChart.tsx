@@ -8,7 +8,6 @@ const MAX_POINT_COUNT = 6
 const PLOT_TOP = 26
 const PLOT_HEIGHT = 50
 const MONTH_LABEL_Y = 104
-const YEAR_LABEL_Y = 120
 
 export type ScorePoint = { date: string; score: number }
 
@@ -43,7 +42,7 @@ export function ScoreChart({ title, points }: { title: string; points: ScorePoin
                 {dayjs(mark.date).format('MMM')}
               </text>
               {mark.year !== previous?.year && (
-                <text class="axis-label" x={mark.x} y={YEAR_LABEL_Y}>
+                <text class="axis-label" x={mark.x} y={MONTH_LABEL_Y} dy="1.35em">
                   {mark.year}
                 </text>
               )}

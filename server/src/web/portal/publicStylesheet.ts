@@ -25,7 +25,7 @@ main.public-width { flex: 1; }
 .score-diamond > * { position: relative; }
 .score-diamond::before { content: ''; position: absolute; inset: 13%; border: 3px solid; border-radius: 10px; background: var(--color-accent-tint); transform: rotate(45deg); }
 
-.chart { display: block; width: 100%; height: 7.75rem; overflow: visible; }
+.chart { display: block; width: 100%; height: calc(100px + 1.5rem); overflow: visible; }
 .chart line { stroke: var(--color-accent); stroke-width: 2.5; }
 .chart circle { fill: var(--color-accent); }
 .chart text { fill: var(--color-text); font: var(--font-badge); text-anchor: middle; }
