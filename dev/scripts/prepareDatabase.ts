@@ -1,13 +1,13 @@
 import { loadConfig } from '../../server/src/config'
 import { runWithDependencies } from '../../server/src/dependencies'
-import { migrateDatabase } from '../../server/src/migrate'
+import { applyMigrations } from '../../server/src/migrate'
 import { StartupError } from '../../server/src/startupError'
 import { seedAlderCounty } from '../seed/seedAlderCounty'
 
 /** Migrates the database and seeds it if it is empty. A database that holds another agency is left unseeded. */
 export async function prepareDatabase(environment: NodeJS.ProcessEnv): Promise<{ isSeeded: boolean }> {
   const config = loadConfig(environment)
-  await migrateDatabase(config.databaseUrl)
+  await applyMigrations(config.databaseUrl)
 
   try {
     await runWithDependencies(config, async dependencies => void (await seedAlderCounty(dependencies)))

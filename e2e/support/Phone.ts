@@ -92,6 +92,6 @@ export class Phone {
   }
 }
 
-export function createDataUri(image: Buffer): string {
+function createDataUri(image: Buffer): string {
   return `data:application/octet-stream;base64,${image.toString('base64')}`
 }

@@ -45,8 +45,6 @@ export const ApiErrorSchema = z
   })
   .openapi('ApiError')
 
-export type ApiErrorBody = z.infer<typeof ApiErrorSchema>
-
 export function describeJson<Schema extends z.ZodType>(
   schema: Schema,
   description: string

@@ -1,7 +1,7 @@
 import { Command } from 'commander'
 import { reportFailure } from './commandLine'
 import { loadConfig, loadEnvironmentFile } from './config'
-import { migrateDatabase } from './migrate'
+import { applyMigrations } from './migrate'
 import { createAgencyCommand } from './modules/agencies/createAgencyCommand'
 import { exportCommand } from './modules/exports/exportCommand'
 import { importCommand } from './modules/imports/importCommand'
@@ -9,7 +9,7 @@ import { runScheduleCommand } from './modules/schedules/runScheduleCommand'
 import { createUserCommand } from './modules/users/createUserCommand'
 
 const migrateCommand = new Command('migrate').description('create or upgrade the database tables').action(async () => {
-  await migrateDatabase(loadConfig(process.env).databaseUrl)
+  await applyMigrations(loadConfig(process.env).databaseUrl)
   console.log('The database is up to date.')
 })
 

@@ -38,7 +38,7 @@ async function assertPostgisAvailable(client: Client): Promise<void> {
   }
 }
 
-export async function migrateDatabase(databaseUrl: string): Promise<void> {
+export async function applyMigrations(databaseUrl: string): Promise<void> {
   const client = await connectClient(databaseUrl)
   try {
     await assertPostgisAvailable(client)

@@ -1,2 +1,2 @@
 // Code outside server/ takes these from here: its own `drizzle-orm` is the app's copy, whose types do not match.
-export { and, asc, desc, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm'
+export { and, eq, inArray, sql } from 'drizzle-orm'

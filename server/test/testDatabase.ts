@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto'
 import { loadConfig } from '../src/config'
-import { connectClient, migrateDatabase } from '../src/migrate'
+import { connectClient, applyMigrations } from '../src/migrate'
 
 export type TestDatabase = { name: string; url: string; drop(): Promise<void> }
 
@@ -23,7 +23,7 @@ export async function createTestDatabase(templateName?: string): Promise<TestDat
   await runStatement(databaseUrl, `create database ${name} template ${templateName ?? 'template1'}`)
   const drop = () => runStatement(databaseUrl, `drop database ${name} with (force)`)
   try {
-    if (!templateName) await migrateDatabase(url.href)
+    if (!templateName) await applyMigrations(url.href)
   } catch (error) {
     await drop()
     throw error

@@ -21,7 +21,7 @@ type ConfirmOptions = {
 type ConfirmDialogProps = ConfirmOptions & { onConfirm: () => void; onCancel: () => void; children?: ReactNode }
 
 /** Open while it is mounted. Above a `Sheet`, render it inside the sheet: iOS presents one modal per parent. */
-export function ConfirmDialog({
+function ConfirmDialog({
   title,
   message,
   confirmLabel,

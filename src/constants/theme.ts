@@ -2,9 +2,9 @@ import { PublicSans_400Regular } from '@expo-google-fonts/public-sans/400Regular
 import { PublicSans_500Medium } from '@expo-google-fonts/public-sans/500Medium'
 import { PublicSans_600SemiBold } from '@expo-google-fonts/public-sans/600SemiBold'
 import { PublicSans_700Bold } from '@expo-google-fonts/public-sans/700Bold'
-import type { Colors } from '@placard/core'
+import type { ColorTokens } from '@placard/core'
 
-export type ColorName = keyof Colors
+export type ColorName = keyof ColorTokens
 
 export const FONT_ASSETS = { PublicSans_400Regular, PublicSans_500Medium, PublicSans_600SemiBold, PublicSans_700Bold }
 

@@ -27,7 +27,7 @@ export async function openDatabase(
 
   // FULL makes a commit survive a power loss, which NORMAL does not in WAL mode.
   await connection.execute('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY')
-  await migrateDatabase(connection, directDatabase, migrations)
+  await applyMigrations(connection, directDatabase, migrations)
 
   const enqueue = createTaskQueue()
   const transaction: Database['transaction'] = run => enqueue(() => directDatabase.transaction(run))
@@ -52,7 +52,7 @@ function createTaskQueue(): <Result>(task: () => Promise<Result>) => Promise<Res
   }
 }
 
-async function migrateDatabase(connection: SqliteConnection, database: Database, migrations: string[]): Promise<void> {
+async function applyMigrations(connection: SqliteConnection, database: Database, migrations: string[]): Promise<void> {
   const [appliedCount] = await database.get<[number]>(sql`PRAGMA user_version`)
   if (appliedCount >= migrations.length) return
 

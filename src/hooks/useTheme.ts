@@ -1,4 +1,4 @@
-import { COLORS, type Colors } from '@placard/core'
+import { COLORS, type ColorTokens } from '@placard/core'
 import { createContext, useContext } from 'react'
 import { StyleSheet } from 'react-native'
 
@@ -8,13 +8,13 @@ export function useColorSchemeName(): keyof typeof COLORS {
   return useContext(ColorSchemeContext)
 }
 
-export function useColors(): Colors {
+export function useColors(): ColorTokens {
   return COLORS[useColorSchemeName()]
 }
 
 /** Builds the style sheet once per color scheme, and returns a hook that selects the current one. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  getStyles: (colors: Colors) => Styles & StyleSheet.NamedStyles<Styles>
+  getStyles: (colors: ColorTokens) => Styles & StyleSheet.NamedStyles<Styles>
 ): () => Styles {
   const stylesByScheme = {
     light: StyleSheet.create(getStyles(COLORS.light)),

@@ -5,7 +5,7 @@ import { DISTRICTS, type District, type OpenSpace, type Street } from './distric
 import {
   divideRange,
   getAdjacentPairs,
-  interpolate,
+  interpolateNumber,
   toPolygon,
   toPosition,
   type Point,
@@ -81,7 +81,7 @@ function divideBlock(random: Random, block: Block, requiredAddresses: Set<string
   const lotCount = Math.round(block.lengthMeters / district.lotWidthMeters)
   const innerFractions = range(1, lotCount).map(index => (index + random.getFloat(-0.22, 0.22)) / lotCount)
   const frontages = getAdjacentPairs([0, ...innerFractions, 1])
-  const rearV = interpolate(...block.v, random.getFloat(0.44, 0.56))
+  const rearV = interpolateNumber(...block.v, random.getFloat(0.44, 0.56))
   const rows = [
     { street: block.streets[0], parity: 0, frontV: block.v[0] },
     { street: block.streets[1], parity: 1, frontV: block.v[1] }
@@ -119,7 +119,7 @@ function divideBlock(random: Random, block: Block, requiredAddresses: Set<string
 }
 
 function getSubinterval(interval: Interval, [fromFraction, toFraction]: Interval): Interval {
-  return [interpolate(...interval, fromFraction), interpolate(...interval, toFraction)]
+  return [interpolateNumber(...interval, fromFraction), interpolateNumber(...interval, toFraction)]
 }
 
 function getOutline(district: District, u: Interval, v: Interval, segmentCount: number): Polygon {
@@ -129,7 +129,7 @@ function getOutline(district: District, u: Interval, v: Interval, segmentCount: 
 }
 
 function getCenter(district: District, u: Interval, v: Interval): Position {
-  return toPosition(district.toPoint(interpolate(...u, 0.5), interpolate(...v, 0.5)))
+  return toPosition(district.toPoint(interpolateNumber(...u, 0.5), interpolateNumber(...v, 0.5)))
 }
 
 function padNumber(number: number): string {

@@ -4,7 +4,7 @@ import type { Town } from './generateTown'
 import {
   divideRange,
   getAdjacentPairs,
-  interpolate,
+  interpolateNumber,
   toLineString,
   toPolygon,
   toPosition,
@@ -143,8 +143,8 @@ function getMiddleOffset(streets: Street[]): number {
 function sampleSegment([fromX, fromY]: Point, [toX, toY]: Point): Point[] {
   const segmentCount = Math.ceil(Math.hypot(toX - fromX, toY - fromY) / 20)
   return divideRange(0, 1, segmentCount).map(fraction => [
-    interpolate(fromX, toX, fraction),
-    interpolate(fromY, toY, fraction)
+    interpolateNumber(fromX, toX, fraction),
+    interpolateNumber(fromY, toY, fraction)
   ])
 }
 

@@ -37,13 +37,13 @@ export function getBounds(positions: Position[]): Bounds {
   return [Math.min(...longitudes), Math.min(...latitudes), Math.max(...longitudes), Math.max(...latitudes)]
 }
 
-export function interpolate(from: number, to: number, fraction: number): number {
+export function interpolateNumber(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction
 }
 
 /** Returns `segmentCount + 1` evenly spaced numbers, including `from` and `to`. */
 export function divideRange(from: number, to: number, segmentCount: number): number[] {
-  return range(segmentCount + 1).map(index => interpolate(from, to, index / segmentCount))
+  return range(segmentCount + 1).map(index => interpolateNumber(from, to, index / segmentCount))
 }
 
 export function getAdjacentPairs<Item>(items: readonly Item[]): [Item, Item][] {

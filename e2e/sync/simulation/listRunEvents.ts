@@ -2,7 +2,7 @@ import { listAcknowledgements } from './acknowledgements'
 import type { Turn } from './steps'
 import type { World } from './World'
 
-/** Names each thing that happened in a run, so that the totals show what the simulation really exercised. */
+/** Names each event of a run, so that the totals show what the simulation exercised. */
 export async function listRunEvents(
   { exchanges, savedItems, discardedItemIds }: World,
   turns: Turn[]

@@ -24,7 +24,7 @@ export async function recoverNetwork(world: World): Promise<void> {
   await syncAllPhones(world)
 }
 
-/** Discards the refused items, as their authors eventually would. Resolves to false when there were none. */
+/** Discards the refused items, as their authors would. Resolves to false when there were none. */
 export async function discardRefusedItems(world: World): Promise<boolean> {
   const discardedItemCount = world.discardedItemIds.size
 

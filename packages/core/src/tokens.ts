@@ -24,9 +24,9 @@ const LIGHT_COLORS = {
   brand: '#F5B83D'
 }
 
-export type Colors = typeof LIGHT_COLORS
+export type ColorTokens = typeof LIGHT_COLORS
 
-const DARK_COLORS: Colors = {
+const DARK_COLORS: ColorTokens = {
   background: '#10151F',
   surface: '#1A2130',
   surfaceMuted: '#252E40',

@@ -1,4 +1,4 @@
-export type DownloadProgress = {
+type DownloadProgress = {
   receivedBytes: number
   /** Null when the response has no `Content-Length`. */
   totalBytes: number | null

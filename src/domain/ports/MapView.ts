@@ -11,10 +11,10 @@ export type MapPin = { id: string; coordinates: LonLat; status: PinStatus; inspe
 
 export type ParcelGeometry = Polygon | MultiPolygon
 
-export type MapParcels = FeatureCollection<ParcelGeometry, { id: string }>
+type MapParcels = FeatureCollection<ParcelGeometry, { id: string }>
 
 /** `number` is the house number, which labels the point. */
-export type MapAddressPoints = FeatureCollection<Point, { number: string }>
+type MapAddressPoints = FeatureCollection<Point, { number: string }>
 
 /** What is drawn with emphasis. The parcel takes the color of the pin's status. */
 export type MapSelection = { pin?: MapPin; parcelGeometry?: ParcelGeometry; addressCoordinates?: LonLat }

@@ -1,4 +1,4 @@
-export type CameraResult =
+type CameraResult =
   | { kind: 'captured'; uri: string }
   | { kind: 'cancelled' }
   /** When `canAskAgain` is false, only the system settings can grant the permission. */

@@ -1,6 +1,6 @@
 import type { InspectionSummary } from '@/database/queries/inspectionSummaries'
 import type { Coordinates } from '@/domain/ports/LocationProvider'
-import { normalizeText } from '@/utils/createSearchPredicate'
+import { foldCaseAndAccents } from '@/utils/createSearchPredicate'
 import { getDistanceMeters } from '@/utils/getDistanceMeters'
 
 import { getDateRange, type InspectionFilter, type ListCriteria, type SortKey } from './listCriteria'
@@ -14,7 +14,7 @@ export const STATUS_SORT_ORDER = ['in_progress', 'completed', 'assigned', 'reass
 const SORT_VALUE_GETTERS: Record<SortKey, (inspection: VisibleInspection) => string | number> = {
   date: inspection => inspection.scheduledDate,
   distance: inspection => inspection.distanceMeters ?? Infinity,
-  site_name: inspection => normalizeText(inspection.site.name),
+  site_name: inspection => foldCaseAndAccents(inspection.site.name),
   status: inspection => STATUS_SORT_ORDER.indexOf(inspection.status)
 }
 

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/IconButton'
 import { Row } from '@/components/Row'
 import { Text } from '@/components/Text'
 
-export function CloseButton({ onPress }: { onPress: () => void }): ReactElement {
+export function DismissCardButton({ onPress }: { onPress: () => void }): ReactElement {
   return <IconButton icon={X} label="Close" onPress={onPress} style={styles.close} />
 }
 
@@ -26,7 +26,7 @@ export function CardHeader({ title, subtitle, onClose }: CardHeaderProps): React
           </Text>
         ) : null}
       </View>
-      <CloseButton onPress={onClose} />
+      <DismissCardButton onPress={onClose} />
     </Row>
   )
 }

@@ -15,7 +15,7 @@ import { useSettings } from '@/hooks/useSettings'
 import { createStyles } from '@/hooks/useTheme'
 import { useToday } from '@/hooks/useToday'
 
-import { CloseButton } from './CardHeader'
+import { DismissCardButton } from './CardHeader'
 import { DirectionsButton } from './DirectionsButton'
 
 const MIN_WIDTH_FOR_TWO_LABELS = 375
@@ -61,7 +61,7 @@ export function PinCard({ inspections, onClose }: Props): ReactElement | null {
         inspection={inspection}
         today={today}
         user={user}
-        trailing={<CloseButton onPress={onClose} />}
+        trailing={<DismissCardButton onPress={onClose} />}
       />
       <Row isWrapping style={styles.actions}>
         <DirectionsButton destination={inspection.site} isIconOnly={width < MIN_WIDTH_FOR_TWO_LABELS} />

@@ -10,7 +10,7 @@ import type { InspectionPin } from './createPins'
 type DetachedSelection = { kind: 'parcel'; parcel: ParcelFeature } | { kind: 'address'; match: AddressMatch }
 
 /** A pin is held by a site's id, so that its card follows edits and closes when the pin leaves the map. */
-export type SelectionTarget = { kind: 'site'; siteId: string } | DetachedSelection
+type SelectionTarget = { kind: 'site'; siteId: string } | DetachedSelection
 
 export type Selection = ({ kind: 'pin' } & InspectionPin) | DetachedSelection
 

@@ -2,7 +2,7 @@ import { SEVERITIES, type Severity } from '../enums'
 import { FormulaSyntaxError, tokenizeFormula, type FormulaToken } from './tokenizeFormula'
 
 export const MAX_FORMULA_LENGTH = 1000
-export const MAX_FORMULA_DEPTH = 32
+const MAX_FORMULA_DEPTH = 32
 
 const COMPARISON_OPERATORS = ['=', '<>', '<', '<=', '>', '>='] as const
 const ADDITIVE_OPERATORS = ['+', '-'] as const

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto'
 import { isCitedViolation, type CersProgramElement, type Severity } from '@placard/core'
 import type { ExportInspection, ExportViolation } from './exportRecords'
 
-export const MAX_CERS_COMMENT_LENGTH = 1000
+const MAX_CERS_COMMENT_LENGTH = 1000
 
 const CLASSES_BY_SEVERITY: Record<Severity, string> = { critical: '1', major: '2', minor: '9' }
 const RTC_QUALIFIERS = { documented: '1', observed: '2' }
@@ -20,7 +20,7 @@ export const CERS_PROBLEM_MESSAGES = {
   long_comment: 'The comment is over the CERS limit of 1,000 characters.'
 }
 
-export type CersProblemCode = keyof typeof CERS_PROBLEM_MESSAGES
+type CersProblemCode = keyof typeof CERS_PROBLEM_MESSAGES
 
 /** `omitted` leaves the record out of the file. `shortened` exports it with the start of its comment. */
 export type CersProblem = {
@@ -32,7 +32,7 @@ export type CersProblem = {
 }
 
 // The keys are CME element names, in the order that the schema requires. RTC means return to compliance.
-export type CersInspection = {
+type CersInspection = {
   CERSID: string
   InspectionRegulatorKey: string
   ProgramElement: CersProgramElement
@@ -41,7 +41,7 @@ export type CersInspection = {
   ViolationsRTCOn: string | null
 }
 
-export type CersViolation = {
+type CersViolation = {
   InspectionRegulatorKey: string
   ViolationRegulatorKey: string
   TypeID: string | null

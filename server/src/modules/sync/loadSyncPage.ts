@@ -11,7 +11,7 @@ import { loadInspectionBodies } from './loadInspectionBodies'
 import { loadLibraryItems, loadSettings } from './loadSettings'
 import type { SyncPage } from './schemas'
 
-export const INSPECTIONS_PER_PAGE = 500
+const INSPECTIONS_PER_PAGE = 500
 const SUBMITTED_RETENTION_MILLISECONDS = 30 * 24 * 60 * 60 * 1000
 
 function matchScope(user: AppUser, now: Date): SQL | undefined {

@@ -1,3 +1,3 @@
-export { type Asset, defineAsset, defineStylesheet } from './assetRegistry'
+export { type Asset, defineStylesheet } from './assetRegistry'
 export { createAssetRoutes } from './createAssetRoutes'
 export { createPageSecurityHeaders } from './createPageSecurityHeaders'

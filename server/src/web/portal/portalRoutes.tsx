@@ -11,11 +11,11 @@ import { findPublicSite } from './findPublicSite'
 import { getPortalPath } from './portalPaths'
 import { limitClientRequests } from './limitClientRequests'
 import { PublicPage } from './PublicPage'
-import { SearchPage } from './SearchPage'
+import { SiteFinderPage } from './SiteFinderPage'
 import { MAX_QUERY_LENGTH, searchPublicSites } from './searchPublicSites'
 import { SitePage } from './SitePage'
 
-export const PORTAL_RATE_LIMIT: RateLimit = { name: 'portal', requestCount: 120, durationSeconds: 60 }
+const PORTAL_RATE_LIMIT: RateLimit = { name: 'portal', requestCount: 120, durationSeconds: 60 }
 
 const AGENCY_PATH = '/:agencySlug{[a-z0-9-]+}'
 
@@ -45,7 +45,7 @@ export function createPortalRoutes(dependencies: Dependencies): Hono {
     const { url } = context.req
     const query = (context.req.query('q') ?? '').trim().slice(0, MAX_QUERY_LENGTH)
     const page = await searchPublicSites(database, { agencyId: agency.id, query, url })
-    return context.html(<SearchPage agency={agency} url={url} query={query} page={page} />)
+    return context.html(<SiteFinderPage agency={agency} url={url} query={query} page={page} />)
   })
 
   routes.get(`${AGENCY_PATH}/sites/:siteId`, async context => {

@@ -14,7 +14,7 @@ import { FONTS } from './resources'
 export const OVERLAY_IDS = ['parcels', 'selectedParcel', 'addressPoints', 'markers', 'pins', 'selectedPin'] as const
 export type OverlayId = (typeof OVERLAY_IDS)[number]
 
-export type OverlayLayer =
+type OverlayLayer =
   CircleLayerSpecification | FillLayerSpecification | LineLayerSpecification | SymbolLayerSpecification
 
 export type Overlay = {

@@ -14,7 +14,7 @@ import { createInspectionColumns, selectInspections } from './inspectionTable'
 
 type StatusFilter = { value: string; label: string; condition: SQL | undefined; isNewestFirst?: boolean }
 
-export const isFlaggedInspection = and(isOpenInspection, sql`not ${isAppUser}`)
+const isFlaggedInspection = and(isOpenInspection, sql`not ${isAppUser}`)
 
 function createStatusFilters(today: string): [StatusFilter, ...StatusFilter[]] {
   return [

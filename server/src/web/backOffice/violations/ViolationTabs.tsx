@@ -3,7 +3,7 @@ import type { ViolationSummary } from '../../../modules/proofs/openViolations'
 import { defineStylesheet } from '../../assets'
 import { Statistic } from '../Statistic'
 
-export const VIOLATIONS_PATH = '/admin/violations'
+const VIOLATIONS_PATH = '/admin/violations'
 export const PROOFS_PATH = `${VIOLATIONS_PATH}/proofs`
 
 export const VIOLATION_TABS_STYLESHEET = defineStylesheet(

@@ -7,7 +7,7 @@ import { getPortalPath, getPortalSitePath } from './portalPaths'
 import { PublicPage } from './PublicPage'
 import { MAX_QUERY_LENGTH, type SiteResult } from './searchPublicSites'
 
-type SearchPageProps = { agency: Agency; url: string; query: string; page: Page<SiteResult> }
+type SiteFinderPageProps = { agency: Agency; url: string; query: string; page: Page<SiteResult> }
 
 function SiteEntry({ agency, site }: { agency: Agency; site: SiteResult }) {
   return (
@@ -51,7 +51,7 @@ function NoResults({ agency, query }: { agency: Agency; query: string }) {
   )
 }
 
-export function SearchPage({ agency, url, query, page }: SearchPageProps): JSX.Element {
+export function SiteFinderPage({ agency, url, query, page }: SiteFinderPageProps): JSX.Element {
   return (
     <PublicPage agency={agency} title="Inspection results" isIndexable={query === ''}>
       <div class="stack-tight">
