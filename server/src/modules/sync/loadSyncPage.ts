@@ -6,7 +6,7 @@ import type { Dependencies } from '../../dependencies'
 import type { AppUser } from '../auth/appUser'
 import { isOpenInspection, matchVisibleInspections } from '../inspections/conditions'
 import { loadSites } from '../sites/loadSites'
-import { decodeCursor, encodeCursor } from './cursor'
+import { decodeCursor, encodeCursor, type Snapshot } from './cursor'
 import { loadInspectionBodies } from './loadInspectionBodies'
 import { loadLibraryItems, loadSettings } from './loadSettings'
 import type { SyncPage } from './schemas'
@@ -22,17 +22,24 @@ function matchScope(user: AppUser, now: Date): SQL | undefined {
 }
 
 /** The upper bound excludes ids that a restored dump brought from another cluster, which would otherwise always match. */
-function matchChangedSince(column: Column, sinceXid: string | null): SQL<boolean> {
-  if (sinceXid === null) return sql`true`
-  return sql`(${column} >= ${sinceXid}::xid8 and ${column} < pg_snapshot_xmax(pg_current_snapshot()))`
+function matchChangedSince(column: Column, snapshot: Snapshot | null): SQL<boolean> {
+  if (snapshot === null) return sql`true`
+  const wasInvisible = sql`${column} >= ${snapshot.xmax}::xid8 or ${column} = any(${sql.param(snapshot.runningXids)}::xid8[])`
+  return sql`((${wasInvisible}) and ${column} < pg_snapshot_xmax(pg_current_snapshot()))`
 }
 
-/** No transaction before `snapshotXmin` is still running, so the next download can start there without missing a late commit. */
-async function readPosition(transaction: Transaction, user: AppUser): Promise<{ epoch: string; snapshotXmin: string }> {
-  const { rows } = await transaction.execute<{ epoch: string; snapshotXmin: string }>(sql`
+/** The next download starts from `currentSnapshot`, so it misses no late commit and repeats nothing during a long one. */
+async function readPosition(
+  transaction: Transaction,
+  user: AppUser
+): Promise<{ epoch: string; currentSnapshot: Snapshot }> {
+  const { rows } = await transaction.execute<{ epoch: string; currentSnapshot: Snapshot }>(sql`
     select
       md5(concat_ws(':', extract(epoch from pg_postmaster_start_time()), oid, 'inspections'::regclass::oid, ${user.id}::text)) as epoch,
-      pg_snapshot_xmin(pg_current_snapshot())::text as "snapshotXmin"
+      json_build_object(
+        'xmax', pg_snapshot_xmax(pg_current_snapshot())::text,
+        'runningXids', array(select pg_snapshot_xip(pg_current_snapshot())::text)
+      ) as "currentSnapshot"
     from pg_database where datname = current_database()`)
   return getFirstRow(rows)
 }
@@ -40,13 +47,13 @@ async function readPosition(transaction: Transaction, user: AppUser): Promise<{ 
 async function loadChangedCatalog(
   transaction: Transaction,
   user: AppUser,
-  sinceXid: string | null
+  snapshot: Snapshot | null
 ): Promise<Pick<SyncPage, 'settings' | 'libraryItems'>> {
   const { hasNewSettings, hasNewLibrary } = getFirstRow(
     await transaction
       .select({
-        hasNewSettings: matchChangedSince(agencies.changeXid, sinceXid),
-        hasNewLibrary: matchChangedSince(agencies.libraryChangeXid, sinceXid)
+        hasNewSettings: matchChangedSince(agencies.changeXid, snapshot),
+        hasNewLibrary: matchChangedSince(agencies.libraryChangeXid, snapshot)
       })
       .from(agencies)
       .where(eq(agencies.id, user.agencyId))
@@ -94,12 +101,12 @@ async function readPage(
   since: string | undefined,
   now: Date
 ): Promise<SyncPage> {
-  const { epoch, snapshotXmin } = await readPosition(transaction, user)
-  const { sinceXid, scopeHash, page } = decodeCursor(since, epoch)
+  const { epoch, currentSnapshot } = await readPosition(transaction, user)
+  const { snapshot, scopeHash, page } = decodeCursor(since, epoch)
   const isInScope = matchScope(user, now)
   const isChanged = and(
     isInScope,
-    or(matchChangedSince(inspections.changeXid, sinceXid), matchChangedSince(sites.changeXid, sinceXid))
+    or(matchChangedSince(inspections.changeXid, snapshot), matchChangedSince(sites.changeXid, snapshot))
   )
 
   const rows = await transaction
@@ -113,7 +120,7 @@ async function readPage(
   const siteIds = [...new Set(pageRows.map(row => row.siteId))]
   const afterId = rows.length > INSPECTIONS_PER_PAGE ? pageRows.at(-1)?.id : undefined
 
-  const catalog = page ? { settings: null, libraryItems: null } : await loadChangedCatalog(transaction, user, sinceXid)
+  const catalog = page ? { settings: null, libraryItems: null } : await loadChangedCatalog(transaction, user, snapshot)
   const totals = page?.totals ?? {
     ...(afterId
       ? await countRecords(transaction, isChanged)
@@ -126,17 +133,17 @@ async function readPage(
     sites: await loadSites(transaction, user.agencyId, siteIds),
     inspections: await loadInspectionBodies(transaction, pageRows)
   }
-  const nextSinceXid = page?.nextSinceXid ?? snapshotXmin
+  const nextSnapshot = page?.nextSnapshot ?? currentSnapshot
 
   if (afterId) {
     // An inspection on this page can leave the scope before the last one, so the phone's hash is no longer known.
-    const cursor = encodeCursor({ epoch, sinceXid, scopeHash: null, page: { afterId, nextSinceXid, totals } })
+    const cursor = encodeCursor({ epoch, snapshot, scopeHash: null, page: { afterId, nextSnapshot, totals } })
     return { ...content, cursor, hasMore: true, inspectionIds: null }
   }
   const scope = await loadScope(transaction, isInScope, scopeHash)
   return {
     ...content,
-    cursor: encodeCursor({ epoch, sinceXid: nextSinceXid, scopeHash: scope.hash }),
+    cursor: encodeCursor({ epoch, snapshot: nextSnapshot, scopeHash: scope.hash }),
     hasMore: false,
     inspectionIds: scope.ids
   }
