@@ -4,6 +4,7 @@ import { useScrollToTop } from 'expo-router'
 import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
+import { ListCell } from '@/components/ListCell'
 import { SectionLabel } from '@/components/SectionLabel'
 import { CONTENT_COLUMN } from '@/constants/theme'
 import { useSyncRefreshControl } from '@/features/SyncQueue/useSyncRefreshControl'
@@ -80,6 +81,7 @@ export function InspectionList({ inspections, sortKey, query }: InspectionListPr
       ref={listRef}
       data={renderedItems}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       ListHeaderComponent={MessageList}

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { ErrorState } from '@/components/EmptyState'
+import { ListCell } from '@/components/ListCell'
 import { Screen, ScreenScrollView } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { SearchField } from '@/components/SearchField'
@@ -84,6 +85,7 @@ function ViolationLibrary({ detail: { inspection } }: InspectionProps): ReactEle
           ref={listRef}
           testID="library-list"
           data={renderedItems}
+          CellRendererComponent={ListCell}
           keyExtractor={item => item.id}
           renderItem={({ item }) => (
             <LibraryRow

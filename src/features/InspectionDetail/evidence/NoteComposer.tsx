@@ -50,6 +50,8 @@ export function NoteComposer({ inspectionId }: { inspectionId: string }): ReactE
           maxLength={MAX_LONG_TEXT_LENGTH}
           value={draft?.text ?? ''}
           onChangeText={changeText}
+          // The draft is cleared after the save, along with anything typed meanwhile.
+          readOnly={save.isPending}
           style={draft ? styles.filledInput : styles.emptyInput}
         />
       </View>
