@@ -1,6 +1,6 @@
 import { hash, randomUUID } from 'node:crypto'
 
-import { afterAll, describe, expect, test } from 'vitest'
+import { afterAll, describe, expect, test, vi } from 'vitest'
 
 import { SyncPageSchema } from '../../server/src/modules/sync/schemas'
 import { buildOutboxItem } from '../../server/test/apiClient'
@@ -191,4 +191,14 @@ test("the mock server's refusing switch refuses an edit", async () => {
   await backend.request('/switches', { method: 'POST', body: new URLSearchParams({ refusing: 'on' }) })
 
   expect((await post('/outbox', buildOutboxItem(inspection, 'save_note', buildNote()))).status).toBe(422)
+})
+
+test("the mock server's offline switch drops the connection", async () => {
+  const app = createMockApp(createMockRecords())
+  const socket = { destroy: vi.fn() }
+  await app.request('/switches', { method: 'POST', body: new URLSearchParams({ offline: 'on' }) })
+
+  await app.request('/health', {}, { incoming: { socket } })
+
+  expect(socket.destroy).toHaveBeenCalledOnce()
 })

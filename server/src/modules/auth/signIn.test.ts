@@ -54,6 +54,16 @@ describe('the sign-in page', () => {
     expect(response.headers.get('Location')).toMatch(/^placard:\/\/sign-in\?code=[\w-]{43}&state=state-1$/)
   })
 
+  test('issues a different code for each identical sign-in', async () => {
+    const { email } = await insertUser(server.database, agency, { password })
+
+    const firstResponse = await signIn({ email, password })
+    const secondResponse = await signIn({ email, password })
+
+    expect([firstResponse.status, secondResponse.status]).toEqual([303, 303])
+    expect(secondResponse.headers.get('Location')).not.toBe(firstResponse.headers.get('Location'))
+  })
+
   test('refuses an unlisted redirect URI', async () => {
     const { email } = await insertUser(server.database, agency, { password })
 

@@ -1,6 +1,6 @@
 import { SAMPLE_IMAGE_URI } from '@dev/fakes/createFakeServices'
 import { createSignedInPhone } from '@dev/fakes/createSignedInPhone'
-import { buildInspection, INSPECTION_ID, LIBRARY_ITEM_ID } from '@dev/fakes/recordFactories'
+import { buildInspection, INSPECTION_ID, LIBRARY_ITEM_ID, USER_ID } from '@dev/fakes/recordFactories'
 import { renderApp } from '@dev/jest/render'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Keyboard } from 'react-native'
@@ -13,6 +13,15 @@ import { launchApp, pressButton, readInspection, renderInspection, typeText } fr
 const NOTES_TAB = '?tab=notes'
 
 describe('a note', () => {
+  test('shows its time and author', async () => {
+    const createdAt = new Date(2027, 0, 4, 9, 12).toISOString()
+    const note = { id: 'note-1', inspectionId: INSPECTION_ID, authorId: USER_ID, text: 'Gate code 4411', createdAt }
+
+    await renderInspection(NOTES_TAB, { inspections: [buildInspection({ notes: [note] })] })
+
+    expect(await screen.findByTestId('note-card')).toHaveTextContent(/9:12 AM · Dana Okafor/)
+  })
+
   test('that is half typed survives the app being killed', async () => {
     const phone = await renderInspection(NOTES_TAB)
     await typeText('Add a note', 'Foreman gave cons')

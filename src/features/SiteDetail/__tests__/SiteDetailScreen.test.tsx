@@ -30,6 +30,20 @@ describe('SiteDetailScreen', () => {
     expect(screen.getByText('10482731')).toBeOnTheScreen()
   })
 
+  test('shows the parcel number', async () => {
+    const ring = [
+      [0, 0],
+      [1, 0],
+      [1, 1],
+      [0, 0]
+    ]
+    const geometry = { type: 'MultiPolygon' as const, coordinates: [[ring]] }
+
+    await openSite({ parcel: { id: 'parcel-1', apn: '012-340-07', address: '410 Foundry St', geometry } })
+
+    expect(await screen.findByText('012-340-07')).toBeOnTheScreen()
+  })
+
   test('says that a site without a position or parcel is not on the map', async () => {
     await openSite({ lat: null, lon: null })
 

@@ -30,6 +30,20 @@ test("three taps record a violation with the library's severity and corrective a
   ])
 })
 
+test.each([
+  ['Corrected on site', 'corrected_on_site'],
+  ['Not observed', 'not_observed']
+])('choosing "%s" saves the status %s', async (label, status) => {
+  const phone = await renderInspection(VIOLATIONS_TAB)
+  await openEditor()
+
+  fireEvent.press(await screen.findByRole('radio', { name: label }))
+  await pressButton('Save violation')
+
+  await screen.findByTestId('violation-card')
+  expect((await readInspection(phone)).violations).toMatchObject([{ status }])
+})
+
 test('tapping Save twice records one violation and leaves one screen', async () => {
   const phone = await renderInspection(VIOLATIONS_TAB)
   await pressButton('Add violation')
